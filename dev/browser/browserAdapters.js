@@ -1,0 +1,41 @@
+import { v4 as createUuid } from 'uuid';
+import { lifecycle } from '../../src/device/lifecycle';
+import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
+import {
+  APP_STORE_PREFIX,
+  createLocalKeyValueStore,
+  DEV_STORE_PREFIX,
+} from './localKeyValueStore';
+
+const browserTimeSource = {
+  getInstant: () => Date.now(),
+  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
+
+function readBrowserLocale() {
+  // Chromium on Linux can report a POSIX suffix, such as `en-US@posix`.
+  const [languageTag] = navigator.language.split('@');
+  const parts = new Intl.NumberFormat(languageTag).formatToParts(1234567.8);
+  const getPart = type => parts.find(part => part.type === type).value;
+  return {
+    languageTag,
+    countryCode: new Intl.Locale(languageTag).maximize().region,
+    decimalSeparator: getPart('decimal'),
+    groupingSeparator: getPart('group'),
+    // Browsers do not expose the system's clock format.
+    uses24HourClock: true,
+  };
+}
+
+export function createBrowserAdapters() {
+  const devStore = createLocalKeyValueStore(DEV_STORE_PREFIX);
+  return {
+    keyValueStore: createLocalKeyValueStore(APP_STORE_PREFIX),
+    timeSource: createAdjustableTimeSource(browserTimeSource, devStore),
+    locale: readBrowserLocale(),
+    createId: () => createUuid(),
+    lifecycle,
+    haptics: { playTap() {}, playSuccess() {} },
+    splashScreen: { hide() {} },
+  };
+}

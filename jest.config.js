@@ -1,0 +1,34 @@
+// Packages that ship ES modules or JSX and need Babel.
+const TRANSFORMED_PACKAGES = [
+  'uuid',
+  'nativewind',
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@fortawesome',
+  '@notifee',
+  '@dr.pogodin',
+  'country-to-currency',
+];
+
+const sharedOptions = {
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupFastCheck.js'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/test/phone/'],
+    },
+    { ...sharedOptions, ...require('./test/phone/jestProject') },
+  ],
+};

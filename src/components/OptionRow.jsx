@@ -1,0 +1,37 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { View } from 'react-native';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** A card-sized choice. @param role `radio` (default) or `checkbox`. */
+const OptionRow = ({
+  label,
+  description,
+  selected,
+  role = 'radio',
+  ...touchableProps
+}) => (
+  <Touchable
+    role={role}
+    aria-checked={selected}
+    className={`min-h-[54px] flex-row items-center gap-3 rounded-field border-2 bg-card px-4 py-3 ${selected ? 'border-primary' : 'border-card'}`}
+    {...touchableProps}
+  >
+    <View
+      className={`h-6 w-6 items-center justify-center border-2 ${role === 'radio' ? 'rounded-full' : 'rounded-sm'} ${selected ? 'border-primary bg-primary' : 'border-muted bg-card'}`}
+    >
+      {selected && <Icon icon={faCheck} size={12} color="onPrimary" />}
+    </View>
+    <View className="flex-1">
+      <AppText weight="bold">{label}</AppText>
+      {description ? (
+        <AppText variant="small" color="muted">
+          {description}
+        </AppText>
+      ) : null}
+    </View>
+  </Touchable>
+);
+
+export default OptionRow;

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_EDGE_INSET } from './ScreenFrame';
+
+/** The bottom safe area, with optional pinned controls above it. */
+const ScreenFooter = ({ children }) => {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = children
+    ? Math.max(insets.bottom, MIN_EDGE_INSET)
+    : insets.bottom;
+  return (
+    <View
+      className={`gap-2 px-4 ${children ? 'pt-2' : 'pt-0'}`}
+      style={{ paddingBottom }}
+    >
+      {children}
+    </View>
+  );
+};
+
+export default ScreenFooter;

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import AppText from './AppText';
+import NoticeBanner from './NoticeBanner';
+import ScreenFrame from './ScreenFrame';
+import ScrollBody from './ScrollBody';
+
+/** A tab's screen. The header scrolls with the content, and `footer` is pinned above the tab bar. */
+const TabScreen = ({
+  subtitle,
+  title,
+  titleTestID,
+  action,
+  footer,
+  dialog,
+  children,
+  testID,
+}) => (
+  <ScreenFrame className="bg-page" dialog={dialog} testID={testID}>
+    <NoticeBanner />
+    <ScrollBody>
+      <View className="flex-row items-center gap-3 pt-1">
+        <View className="flex-1">
+          <AppText variant="small" color="muted">
+            {subtitle}
+          </AppText>
+          <AppText variant="title" role="heading" testID={titleTestID}>
+            {title}
+          </AppText>
+        </View>
+        {action}
+      </View>
+      {children}
+    </ScrollBody>
+    {footer}
+  </ScreenFrame>
+);
+
+export default TabScreen;

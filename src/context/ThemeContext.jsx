@@ -1,0 +1,41 @@
+import { vars } from 'nativewind';
+import { createContext, useContext } from 'react';
+import { StatusBar, useColorScheme, View } from 'react-native';
+import { COLORS } from '../constants/tokens';
+import { getThemeSetting } from '../queries/profile';
+import { useQuery } from './useQuery';
+
+function createTheme(scheme) {
+  const colors = COLORS[scheme];
+  const variables = vars(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [`--color-${name}`, color]),
+    ),
+  );
+  return { scheme, colors, variables };
+}
+
+const THEMES = { light: createTheme('light'), dark: createTheme('dark') };
+const ThemeContext = createContext(THEMES.light);
+
+export const ThemeProvider = ({ children }) => {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const themeSetting = useQuery(getThemeSetting);
+  const theme = THEMES[themeSetting === 'system' ? systemScheme : themeSetting];
+
+  return (
+    <ThemeContext.Provider value={theme}>
+      <StatusBar
+        barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <View className="flex-1 bg-page" style={theme.variables}>
+        {children}
+      </View>
+    </ThemeContext.Provider>
+  );
+};
+
+/** @returns `{ scheme, colors }`, for SVG and for props that take no class name. */
+export function useTheme() {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,17 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from './ServicesContext';
+import { useObservable } from './useObservable';
+
+/** The current moment. Re-renders each minute, on foreground and at each logged event. */
+export function useNow() {
+  return useObservable(useServices().clock.observedNow);
+}
+
+/** The current day. Re-renders only when the day changes. */
+export function useToday() {
+  const { observedNow } = useServices().clock;
+  return useSyncExternalStore(
+    observedNow.subscribe,
+    () => observedNow.getValue().day,
+  );
+}

@@ -1,0 +1,37 @@
+import { bindActions } from './actions/bindActions';
+import { createClock } from './services/clock';
+import { createFormatter } from './services/formatter';
+import { createNotices } from './services/notices';
+import { openStore } from './storage/store';
+
+/**
+ * The wiring that every entry point shares.
+ * @param adapters The device adapters, or stand-ins with the same interfaces (see `src/device/`).
+ */
+export function createServices(adapters) {
+  const { keyValueStore, timeSource, ...deviceServices } = adapters;
+  const clock = createClock(timeSource);
+  const notices = createNotices();
+  const store = openStore({
+    keyValueStore,
+    getInstant: clock.getInstant,
+    onUnreadableValue: () => notices.showNotice('unreadableData'),
+  });
+  const context = { ...deviceServices, store, clock, notices };
+
+  /** Starts timers and listeners. @returns A function that stops them. */
+  function startServices() {
+    const stopFunctions = [
+      clock.startTimer(),
+      adapters.lifecycle.subscribeToForeground(clock.refreshNow),
+    ];
+    return () => stopFunctions.forEach(stop => stop());
+  }
+
+  return {
+    ...context,
+    actions: bindActions(context),
+    formatter: createFormatter(adapters.locale),
+    startServices,
+  };
+}

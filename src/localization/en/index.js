@@ -1,0 +1,39 @@
+import common from './common.json';
+import coping from './coping.json';
+import days from './days.json';
+import errors from './errors.json';
+import goal from './goal.json';
+import nextStep from './nextStep.json';
+import notices from './notices.json';
+import plan from './plan.json';
+import pricing from './pricing.json';
+import quitDay from './quitDay.json';
+import savings from './savings.json';
+import setup from './setup.json';
+import skips from './skips.json';
+import sos from './sos.json';
+import tabs from './tabs.json';
+import today from './today.json';
+import triggers from './triggers.json';
+import whatCounts from './whatCounts.json';
+
+export default {
+  common,
+  coping,
+  days,
+  errors,
+  goal,
+  nextStep,
+  notices,
+  plan,
+  pricing,
+  quitDay,
+  savings,
+  setup,
+  skips,
+  sos,
+  tabs,
+  today,
+  triggers,
+  whatCounts,
+};

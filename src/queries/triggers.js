@@ -1,0 +1,5 @@
+import { listTriggers } from '../rules/triggers';
+
+export function getTriggers(store) {
+  return listTriggers(store.getRecords('trigger'));
+}

@@ -1,0 +1,72 @@
+import { filterByKind, sortEntries } from './entries';
+
+export const CONFIRM_TODAY_FROM_MINUTE = 20 * 60;
+
+export function canConfirmDay(day, now) {
+  return (
+    day < now.day ||
+    (day === now.day && now.minuteOfDay >= CONFIRM_TODAY_FROM_MINUTE)
+  );
+}
+
+export function createConfirmedDayRecord(
+  day,
+  now,
+  { countedAtSetup = false } = {},
+) {
+  return {
+    kind: 'dayRecord',
+    id: day,
+    day,
+    status: 'confirmed',
+    confirmedAt: now.timestamp,
+    countedAtSetup,
+  };
+}
+
+export function createSkippedDayRecord(day) {
+  return {
+    kind: 'dayRecord',
+    id: day,
+    day,
+    status: 'skipped',
+    confirmedAt: null,
+    countedAtSetup: false,
+  };
+}
+
+// Ids come from the day and index, so the same correction on two phones merges into one.
+function createUntimedSticks(day, existingSticks, addedCount) {
+  const usedIds = new Set(existingSticks.map(stick => stick.id));
+  const sticks = [];
+  for (let index = 1; sticks.length < addedCount; index += 1) {
+    const id = `${day}.${String(index).padStart(3, '0')}`;
+    if (!usedIds.has(id)) {
+      sticks.push({ kind: 'stickLog', id, day, at: null, triggerId: null });
+    }
+  }
+  return sticks;
+}
+
+/**
+ * Lowering a count removes untimed sticks first, then the latest timed ones.
+ * @returns The `{ save, remove }` records that give `day` exactly `stickCount` sticks.
+ */
+export function createCountCorrection(day, dayRecords, stickCount) {
+  const sticks = filterByKind(dayRecords, 'stickLog');
+  if (stickCount >= sticks.length) {
+    return {
+      save: createUntimedSticks(day, sticks, stickCount - sticks.length),
+      remove: [],
+    };
+  }
+  const newestFirst = sortEntries(sticks).reverse();
+  const removalOrder = [
+    ...newestFirst.filter(stick => stick.at === null),
+    ...newestFirst.filter(stick => stick.at !== null),
+  ];
+  return {
+    save: [],
+    remove: removalOrder.slice(0, sticks.length - stickCount),
+  };
+}

@@ -1,0 +1,64 @@
+import { getInstant } from './timestamps';
+
+/** The counts of one day. They depend on neither the plan nor the price. */
+export const EMPTY_DAY_DIGEST = Object.freeze({
+  status: 'open',
+  stickCount: 0,
+  untimedStickCount: 0,
+  lastStickAt: null,
+  cravingCount: 0,
+  sosCount: 0,
+  completedSosCount: 0,
+  practiceCount: 0,
+  checkInCount: 0,
+  intensitySum: 0,
+  moodSum: 0,
+  confidenceSum: 0,
+  countedAtSetup: false,
+  hasPendingRecords: false,
+});
+
+function addStick(digest, stick) {
+  digest.stickCount += 1;
+  if (stick.at === null) {
+    digest.untimedStickCount += 1;
+  } else if (
+    digest.lastStickAt === null ||
+    getInstant(stick.at) > getInstant(digest.lastStickAt)
+  ) {
+    digest.lastStickAt = stick.at;
+  }
+}
+
+/** @param records The live records of one day. */
+export function createDayDigest(records, hasPendingRecords = false) {
+  const digest = { ...EMPTY_DAY_DIGEST, hasPendingRecords };
+  for (const record of records) {
+    switch (record.kind) {
+      case 'stickLog':
+        addStick(digest, record);
+        break;
+      case 'cravingLog':
+        digest.cravingCount += 1;
+        break;
+      case 'sosSession':
+        digest.sosCount += 1;
+        digest.completedSosCount += Number(record.completed);
+        break;
+      case 'practiceCompletion':
+        digest.practiceCount += 1;
+        break;
+      case 'checkIn':
+        digest.checkInCount += 1;
+        digest.intensitySum += record.intensity;
+        digest.moodSum += record.mood;
+        digest.confidenceSum += record.confidence;
+        break;
+      case 'dayRecord':
+        digest.status = record.status;
+        digest.countedAtSetup = record.countedAtSetup;
+        break;
+    }
+  }
+  return digest;
+}

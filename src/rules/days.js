@@ -1,0 +1,35 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+// A day is a `YYYY-MM-DD` string, so days compare with < and >. The arithmetic runs in UTC,
+// which has no clock changes and does not depend on the time zone that Hermes caches.
+
+export function toEpochDay(day) {
+  return Date.parse(day) / millisecondsInDay;
+}
+
+export function fromEpochDay(epochDay) {
+  return new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+export function addDays(day, dayCount) {
+  return fromEpochDay(toEpochDay(day) + dayCount);
+}
+
+/** Negative if `toDay` precedes `fromDay`. */
+export function countDaysBetween(fromDay, toDay) {
+  return toEpochDay(toDay) - toEpochDay(fromDay);
+}
+
+/** Both bounds are inclusive. Empty if `lastDay` precedes `firstDay`. */
+export function listDays(firstDay, lastDay) {
+  const firstEpochDay = toEpochDay(firstDay);
+  const length = Math.max(0, toEpochDay(lastDay) - firstEpochDay + 1);
+  return Array.from({ length }, (_, index) =>
+    fromEpochDay(firstEpochDay + index),
+  );
+}
+
+/** @returns `YYYY-MM` */
+export function getMonthOfDay(day) {
+  return day.slice(0, 7);
+}

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Plan from '../screens/plan/Plan';
+import Savings from '../screens/savings/Savings';
+import Today from '../screens/today/Today';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const renderTabBar = props => <TabBar {...props} />;
+
+const MainTabs = () => (
+  <Tabs.Navigator
+    tabBar={renderTabBar}
+    screenOptions={{ headerShown: false, freezeOnBlur: true }}
+  >
+    <Tabs.Screen name="Today" component={Today} />
+    <Tabs.Screen name="Plan" component={Plan} />
+    <Tabs.Screen name="Savings" component={Savings} />
+  </Tabs.Navigator>
+);
+
+export default MainTabs;

@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useTheme } from '../context/ThemeContext';
+import { useQuery } from '../context/useQuery';
+import { getAppPhase } from '../queries/appPhase';
+import { ROUTES_BY_PHASE } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+function createNavigationTheme({ scheme, colors }) {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.primary,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.line,
+      notification: colors.warm,
+    },
+  };
+}
+
+const RootStack = () => {
+  const { splashScreen } = useServices();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const phase = useQuery(getAppPhase);
+
+  // The key discards the navigation history when the phase changes.
+  return (
+    <NavigationContainer
+      key={phase}
+      theme={navigationTheme}
+      onReady={splashScreen.hide}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {ROUTES_BY_PHASE[phase].map(route => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootStack;

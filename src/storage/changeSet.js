@@ -1,0 +1,133 @@
+import {
+  compareVersions,
+  createTombstone,
+  getNextUpdatedAt,
+  isTombstone,
+  shouldReplace,
+} from '../../protocol/merge';
+import { getRecordKey, isSyncedKind } from '../../protocol/records';
+import { getBucketKey } from './bucket';
+import { getDayKey } from './keys';
+import { findStoredRecordError } from './localKinds';
+
+function isSameRecord(left, right) {
+  return left.id === right.id && left.kind === right.kind;
+}
+
+function getOriginKey(reference) {
+  return reference.originDay
+    ? getDayKey(reference.originDay)
+    : getBucketKey(reference);
+}
+
+/**
+ * @param reference `{ kind, id, day?, originDay? }` of any version of the record.
+ * @returns The stored version, which can be a tombstone, or undefined.
+ */
+export function findStoredRecord(readBucket, reference) {
+  const originBucket = readBucket(getOriginKey(reference));
+  const currentDay = originBucket.movedEntries[getRecordKey(reference)];
+  const bucket = currentDay ? readBucket(getDayKey(currentDay)) : originBucket;
+  const isMatch = record => isSameRecord(record, reference);
+  return bucket.pendingRecords.find(isMatch) ?? bucket.records.find(isMatch);
+}
+
+function omitRecord(bucket, reference) {
+  const isOther = record => !isSameRecord(record, reference);
+  return {
+    ...bucket,
+    records: bucket.records.filter(isOther),
+    pendingRecords: bucket.pendingRecords.filter(isOther),
+  };
+}
+
+/** Collects the new bucket values of one commit without changing the stored ones. */
+export function createChangeSet(readStoredBucket) {
+  const changedBuckets = new Map();
+  const readBucket = key => changedBuckets.get(key) ?? readStoredBucket(key);
+  const findRecord = reference => findStoredRecord(readBucket, reference);
+
+  function updateMovedEntry(record) {
+    const originKey = getOriginKey(record);
+    const bucket = readBucket(originKey);
+    const movedEntries = {
+      ...bucket.movedEntries,
+      [getRecordKey(record)]: record.day,
+    };
+    if (originKey === getBucketKey(record)) {
+      delete movedEntries[getRecordKey(record)];
+    }
+    changedBuckets.set(originKey, { ...bucket, movedEntries });
+  }
+
+  function replaceRecord(existing, record, { isPending }) {
+    if (existing) {
+      const existingKey = getBucketKey(existing);
+      changedBuckets.set(
+        existingKey,
+        omitRecord(readBucket(existingKey), existing),
+      );
+    }
+    if (record.originDay || existing?.originDay) {
+      updateMovedEntry(record);
+    }
+    const bucket = readBucket(getBucketKey(record));
+    const listName =
+      isPending && isSyncedKind(record.kind) ? 'pendingRecords' : 'records';
+    changedBuckets.set(getBucketKey(record), {
+      ...bucket,
+      [listName]: bucket[listName].concat(record),
+    });
+  }
+
+  function saveRecord(fields, instant) {
+    const existing = findRecord(fields);
+    const record = {
+      ...fields,
+      updatedAt: getNextUpdatedAt(existing, instant),
+      deletedAt: null,
+    };
+    const error = findStoredRecordError(record);
+    if (error) {
+      throw new TypeError(`Invalid ${record.kind} record: ${error}`);
+    }
+    replaceRecord(existing, record, { isPending: true });
+  }
+
+  function removeRecord(reference, instant) {
+    const existing = findRecord(reference);
+    if (existing && !isTombstone(existing)) {
+      replaceRecord(
+        existing,
+        createTombstone(existing, getNextUpdatedAt(existing, instant)),
+        { isPending: true },
+      );
+    }
+  }
+
+  function mergeRecord(record, { isPending }) {
+    const existing = findRecord(record);
+    if (shouldReplace(existing, record)) {
+      replaceRecord(existing, record, { isPending });
+    }
+  }
+
+  /** Has no effect if the stored version differs from `record`. */
+  function setPendingFlag(record, { isPending }) {
+    const existing = findRecord(record);
+    if (
+      existing &&
+      (existing === record || compareVersions(existing, record) === 0)
+    ) {
+      replaceRecord(existing, existing, { isPending });
+    }
+  }
+
+  return {
+    changedBuckets,
+    saveRecord,
+    removeRecord,
+    mergeRecord,
+    setPendingFlag,
+  };
+}
