@@ -1,0 +1,28 @@
+import '../../global.css';
+import { AppRegistry } from 'react-native';
+import App from '../../App';
+import { name as appName } from '../../app.json';
+import { createServices } from '../../src/createServices';
+import { createDeviceAdapters } from '../../src/device/createDeviceAdapters';
+import { createKeyValueStore } from '../../src/device/keyValueStore';
+import { createDevCommandGroups } from '../devCommands';
+import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
+import { addDevMenuItems } from './devMenu';
+
+const DEV_STORE_ID = 'downstep-dev';
+
+function createDevAdapters() {
+  const adapters = createDeviceAdapters();
+  const devStore = createKeyValueStore(DEV_STORE_ID);
+  return {
+    ...adapters,
+    timeSource: createAdjustableTimeSource(adapters.timeSource, devStore),
+  };
+}
+
+AppRegistry.registerComponent(appName, () => {
+  const adapters = createDevAdapters();
+  const services = createServices(adapters);
+  addDevMenuItems(createDevCommandGroups({ services, ...adapters }));
+  return () => <App services={services} />;
+});

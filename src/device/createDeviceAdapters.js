@@ -1,0 +1,23 @@
+import { createId } from './createId';
+import { haptics } from './haptics';
+import { createKeyValueStore } from './keyValueStore';
+import { lifecycle } from './lifecycle';
+import { readLocale } from './locale';
+import { splashScreen } from './splashScreen';
+import { timeSource } from './timeSource';
+
+// The file name on installed phones. Changing it orphans their records.
+const STORE_ID = 'downstep';
+
+/** @returns The `adapters` argument of `createServices` on a phone. */
+export function createDeviceAdapters() {
+  return {
+    keyValueStore: createKeyValueStore(STORE_ID),
+    timeSource,
+    locale: readLocale(),
+    createId,
+    lifecycle,
+    haptics,
+    splashScreen,
+  };
+}

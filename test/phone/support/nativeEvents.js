@@ -1,0 +1,15 @@
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+function emitNativeEvent(eventName, payload) {
+  act(() => DeviceEventEmitter.emit(eventName, payload));
+}
+
+/** @param appState `active`, `inactive` or `background`. */
+export function setAppState(appState) {
+  emitNativeEvent('appStateDidChange', { app_state: appState });
+}
+
+export function pressDevMenuItem(title) {
+  emitNativeEvent('didPressMenuItem', { title });
+}

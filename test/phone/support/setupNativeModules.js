@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+import { NativeModules } from 'react-native';
+import { deviceState } from './deviceState';
+
+jest.mock('react-native-mmkv', () => require('./mmkvMock'));
+// The preset replaces AppState with a mock that never emits.
+jest.unmock('react-native/Libraries/AppState/AppState');
+
+// Without this, react-native-get-random-values assumes a remote debugger and uses Math.random.
+global.nativeCallSyncHook = jest.fn();
+
+// The libraries' own JavaScript runs on top of these.
+Object.assign(NativeModules, {
+  AppState: {
+    getConstants: () => ({ initialAppState: 'active' }),
+    getCurrentAppState: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
+  DevSettings: {
+    ...NativeModules.DevSettings,
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
+  RNBootSplash: { hide: jest.fn(async () => true) },
+  RNCSafeAreaContext: {
+    getConstants: () => ({
+      initialWindowMetrics: {
+        frame: { x: 0, y: 0, width: 390, height: 844 },
+        insets: { top: 47, right: 0, bottom: 34, left: 0 },
+      },
+    }),
+  },
+  RNGetRandomValues: {
+    getRandomBase64: jest.fn(byteLength =>
+      randomBytes(byteLength).toString('base64'),
+    ),
+  },
+  RNHapticFeedback: { trigger: jest.fn() },
+  RNLocalize: {
+    getCountry: () => deviceState.countryCode,
+    getLocales: () => [{ languageCode: deviceState.languageCode }],
+    getNumberFormatSettings: () => ({
+      decimalSeparator: deviceState.decimalSeparator,
+      groupingSeparator: deviceState.groupingSeparator,
+    }),
+    getTimeZone: () => deviceState.timeZone,
+    uses24HourClock: () => deviceState.uses24HourClock,
+  },
+});
