@@ -3,6 +3,7 @@ import { createClock } from './services/clock';
 import { createFormatter } from './services/formatter';
 import { createNotices } from './services/notices';
 import { openStore } from './storage/store';
+import { createObservable } from './utils/emitter';
 
 /**
  * The wiring that every entry point shares.
@@ -17,7 +18,13 @@ export function createServices(adapters) {
     getInstant: clock.getInstant,
     onUnreadableValue: () => notices.showNotice('unreadableData'),
   });
-  const context = { ...deviceServices, store, clock, notices };
+  const context = {
+    ...deviceServices,
+    store,
+    clock,
+    notices,
+    undoableEntry: createObservable(null),
+  };
 
   /** Starts timers and listeners. @returns A function that stops them. */
   function startServices() {

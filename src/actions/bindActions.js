@@ -5,6 +5,7 @@ import * as logActions from './logs';
 import * as planActions from './plan';
 import * as pricingActions from './pricing';
 import * as profileActions from './profile';
+import * as promptActions from './prompts';
 import * as setupActions from './setup';
 import * as skipActions from './skips';
 import * as sosActions from './sos';
@@ -18,6 +19,7 @@ const ACTIONS = {
   ...planActions,
   ...pricingActions,
   ...profileActions,
+  ...promptActions,
   ...setupActions,
   ...skipActions,
   ...sosActions,

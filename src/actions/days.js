@@ -1,32 +1,82 @@
+import { findLatestDays } from '../queries/history';
 import {
   canConfirmDay,
   createConfirmedDayRecord,
   createCountCorrection,
   createSkippedDayRecord,
 } from '../rules/confirmation';
+import { createCountAnswer, SKIPPED_ANSWER } from '../rules/dayReview';
+import { createPastDayRecords } from '../rules/setup/records';
 
-/** @param stickCount The corrected count. Omit it to confirm the logged count. */
-export function confirmDay(
-  { store, clock },
-  day,
-  stickCount = store.getDayDigest(day).stickCount,
-) {
-  const now = clock.getNow();
-  if (!canConfirmDay(day, now)) {
-    throw new RangeError(`day ${day} cannot be confirmed at ${now.timestamp}`);
+function getDayRecordReference(day) {
+  return { kind: 'dayRecord', id: day, day };
+}
+
+function createAnswerChanges(store, { day, status, stickCount }, now) {
+  if (status === 'skipped') {
+    return { save: [createSkippedDayRecord(day)], remove: [] };
   }
   const { save, remove } = createCountCorrection(
     day,
     store.getDayRecords(day),
     stickCount,
   );
-  store.commit({ save: [...save, createConfirmedDayRecord(day, now)], remove });
+  return { save: [...save, createConfirmedDayRecord(day, now)], remove };
+}
+
+/**
+ * Confirms or skips many days in one commit. Days that cannot be confirmed yet are left out.
+ * @param answers `{ day, status, stickCount? }` objects.
+ */
+export function answerDays({ store, clock, haptics }, answers) {
+  const now = clock.createEventMoment();
+  const allowedAnswers = answers.filter(({ day }) => canConfirmDay(day, now));
+  const changes = allowedAnswers.map(answer =>
+    createAnswerChanges(store, answer, now),
+  );
+  store.commit({
+    save: changes.flatMap(({ save }) => save),
+    remove: changes.flatMap(({ remove }) => remove),
+  });
+  if (allowedAnswers.some(({ status }) => status === 'confirmed')) {
+    haptics.playSuccess();
+  }
+}
+
+/** @param stickCount The corrected count. Omit it to confirm the logged count. */
+export function confirmDay(
+  context,
+  day,
+  stickCount = context.store.getDayDigest(day).stickCount,
+) {
+  answerDays(context, [{ day, ...createCountAnswer(stickCount) }]);
+}
+
+export function skipDay(context, day) {
+  answerDays(context, [{ day, ...SKIPPED_ANSWER }]);
 }
 
 export function unconfirmDay({ store }, day) {
-  store.commit({ remove: [{ kind: 'dayRecord', id: day, day }] });
+  store.commit({ remove: [getDayRecordReference(day)] });
 }
 
-export function skipDay({ store }, day) {
-  store.commit({ save: [createSkippedDayRecord(day)] });
+export function countPastDays({ store, clock }) {
+  store.commit({
+    save: createPastDayRecords(
+      store.getRecords('plan')[0],
+      store.getDayDigest,
+      clock.getNow(),
+    ),
+  });
+}
+
+/** Days that the user has since confirmed one by one stay confirmed. */
+export function uncountPastDays({ store }) {
+  const countedDays = findLatestDays(store, {
+    counter: 'setupCountedDayCount',
+    isMatch: digest => digest.countedAtSetup,
+  });
+  store.commit({
+    remove: countedDays.map(({ day }) => getDayRecordReference(day)),
+  });
 }

@@ -1,7 +1,10 @@
-function saveEntry({ store, clock, createId, haptics }, fields) {
+import { canUndoEntry } from '../rules/entries';
+
+function saveEntry({ store, clock, createId, haptics, undoableEntry }, fields) {
   const now = clock.createEventMoment();
   const entry = { ...fields, id: createId(), day: now.day, at: now.timestamp };
   store.commit({ save: [entry] });
+  undoableEntry.setValue(entry);
   haptics.playTap();
   return entry;
 }
@@ -17,4 +20,20 @@ export function logCraving(context, { triggerId = null } = {}) {
     intensity: null,
     source: 'tap',
   });
+}
+
+/** Has no effect once the undo window has passed. */
+export function undoLastLog({ store, clock, undoableEntry }) {
+  const entry = undoableEntry.getValue();
+  if (entry && canUndoEntry(entry, clock.getNow())) {
+    store.commit({ remove: [entry] });
+  }
+  undoableEntry.setValue(null);
+}
+
+export function setEntryTrigger({ store }, reference, triggerId) {
+  const entry = store.findRecord(reference);
+  if (entry) {
+    store.commit({ save: [{ ...entry, triggerId }] });
+  }
 }

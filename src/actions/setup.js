@@ -1,1 +1,40 @@
-export {};
+import { AGE_GATE_STATE } from '../queries/appPhase';
+import { getExistingSetupRecords, SETUP_DRAFT_STATE } from '../queries/setup';
+import {
+  createPastDayRecords,
+  createSetupRecords,
+} from '../rules/setup/records';
+
+export function answerAgeGate({ store, clock }, isAdult) {
+  store.commit({
+    states: [
+      [AGE_GATE_STATE, { isAdult, answeredAt: clock.getNow().timestamp }],
+    ],
+  });
+}
+
+export function saveSetupDraft({ store, clock }, { stepIndex, fields }) {
+  store.commit({
+    states: [
+      [SETUP_DRAFT_STATE, { stepIndex, fields, savedDay: clock.getNow().day }],
+    ],
+  });
+}
+
+/** @param answers The setup fields, parsed. */
+export function finishSetup({ store, clock, createId }, answers) {
+  const now = clock.createEventMoment();
+  const records = createSetupRecords({
+    answers,
+    existing: getExistingSetupRecords(store, now.day),
+    now,
+    createId,
+  });
+  const pastDayRecords = answers.countsPastDays
+    ? createPastDayRecords(records[0], store.getDayDigest, now)
+    : [];
+  store.commit({
+    save: [...records, ...pastDayRecords],
+    states: [[SETUP_DRAFT_STATE, null]],
+  });
+}

@@ -18,6 +18,7 @@ const SIZE_CLASSES = { large: 'min-h-[54px]', small: 'min-h-11' };
  * A pill button.
  * @param variant `primary` (default), `secondary`, `neutral`, `link` or `danger`.
  * @param size `large` (54 points, default) or `small` (44 points).
+ * @param locked Ignores presses without changing the look.
  */
 const Button = ({
   label,
@@ -26,6 +27,7 @@ const Button = ({
   size = 'large',
   disabled = false,
   loading = false,
+  locked = false,
   className = '',
   ...touchableProps
 }) => {
@@ -35,7 +37,7 @@ const Button = ({
   return (
     <Touchable
       className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-sheet border px-4 py-1.5 ${SIZE_CLASSES[size]} ${variantClassName} ${className}`}
-      disabled={disabled || loading}
+      disabled={disabled || loading || locked}
       aria-busy={loading}
       {...touchableProps}
     >

@@ -26,7 +26,7 @@ const Stepper = ({
         testID={`${testID}-decrease`}
       />
       <AppText
-        variant="title"
+        variant="heading"
         className="min-w-11 shrink text-center"
         aria-live="polite"
         testID={`${testID}-value`}

@@ -16,6 +16,7 @@ function getBorderClassName({ error, isFocused }) {
 const TextField = ({
   label,
   unit,
+  accessory,
   hint,
   error,
   multiline = false,
@@ -54,6 +55,7 @@ const TextField = ({
             {unit}
           </AppText>
         ) : null}
+        {accessory}
       </View>
       {error ? <FieldError message={error} /> : null}
       {hint && !error ? (

@@ -1,5 +1,5 @@
 import { getCeiling, isDayOver } from '../rules/ceiling';
-import { listDays } from '../rules/days';
+import { addDays, listDays } from '../rules/days';
 
 /** The digest of `day` with its `ceiling` (null before setup) and `isOver`. Reads no entries. */
 export function getDayOverview(store, day) {
@@ -15,4 +15,11 @@ export function getDayOverview(store, day) {
 
 export function listDayOverviews(store, firstDay, lastDay) {
   return listDays(firstDay, lastDay).map(day => getDayOverview(store, day));
+}
+
+/** The records of yesterday and today, for rules that look back across midnight. */
+export function getRecentRecords(store, today) {
+  return store
+    .getDayRecords(addDays(today, -1))
+    .concat(store.getDayRecords(today));
 }

@@ -1,6 +1,19 @@
-import { computeGoalProgress } from '../rules/goals';
+import { getCurrentPlan, getSetupDay } from '../rules/ceiling';
+import { addDays, countDaysBetween, getEarlierDay } from '../rules/days';
+import {
+  computeGoalProgress,
+  countSticksForAmount,
+  findGoalDay,
+} from '../rules/goals';
+import { compareByCreation } from '../rules/ordering';
 import { findPricingForDay } from '../rules/pricing';
-import { computeSavingsTotals } from '../rules/savings';
+import {
+  computeDaySavings,
+  computeSavingsTotals,
+  projectPlanSavings,
+  subtractDaySavings,
+  sumDaySavings,
+} from '../rules/savings';
 
 export function getPricing(store, day) {
   return findPricingForDay(store.getRecords('pricing'), day);
@@ -10,6 +23,110 @@ export function getSavingsTotals(store) {
   return computeSavingsTotals(store.getSummary(), store.getRecords('pricing'));
 }
 
+/** `total` is in today's currency. `otherTotals` are the earlier currencies that have savings. */
+export function getSavings(store, today) {
+  const { confirmedDayCount, firstConfirmedDay } = store.getSummary();
+  const { currency } = getPricing(store, today);
+  const totals = getSavingsTotals(store);
+  const setupDay = getSetupDay(store.getRecords('plan'));
+  return {
+    total: totals.find(total => total.currency === currency),
+    otherTotals: totals.filter(
+      total => total.currency !== currency && total.avoidedCount > 0,
+    ),
+    avoidedCount: totals.reduce((sum, total) => sum + total.avoidedCount, 0),
+    confirmedDayCount,
+    firstDay: getEarlierDay(firstConfirmedDay ?? setupDay, setupDay),
+  };
+}
+
+export function getPlanProjection(store, today) {
+  return projectPlanSavings(
+    getCurrentPlan(store.getRecords('plan'), today),
+    getPricing(store, today),
+    today,
+  );
+}
+
+export function getDaySavings(
+  store,
+  day,
+  stickCount = store.getDayDigest(day).stickCount,
+) {
+  return computeDaySavings(store.getRecords('pricing'), day, stickCount);
+}
+
 export function getGoalProgress(store) {
   return computeGoalProgress(store.getRecords('goal'), getSavingsTotals(store));
+}
+
+/** @returns `{ stickCount, day }` still to go, or null if today's savings are not in the goal's currency. */
+export function getGoalProjection(store, today) {
+  const progress = getGoalProgress(store);
+  const pricing = getPricing(store, today);
+  if (
+    !progress ||
+    progress.isReached ||
+    progress.goal.currency !== pricing.currency
+  ) {
+    return null;
+  }
+  const stickCount = countSticksForAmount(progress.remainingAmount, pricing);
+  const firstDay =
+    store.getDayDigest(today).status === 'confirmed'
+      ? addDays(today, 1)
+      : today;
+  return {
+    stickCount,
+    day: findGoalDay({
+      plan: getCurrentPlan(store.getRecords('plan'), today),
+      pricing,
+      firstDay,
+      stickCount,
+    }),
+  };
+}
+
+/** Newest first. */
+export function listReachedGoals(store) {
+  return store
+    .getRecords('goal')
+    .filter(goal => goal.achievedAt !== null)
+    .sort(compareByCreation)
+    .reverse();
+}
+
+/** What the confirmed days among `days` add to the totals, and the goal's percentage without them. */
+export function getConfirmationEffect(store, days) {
+  const daySavings = days
+    .filter(day => store.getDayDigest(day).status === 'confirmed')
+    .map(day => getDaySavings(store, day));
+  const totalsWithoutDays = computeSavingsTotals(
+    subtractDaySavings(store.getSummary(), daySavings),
+    store.getRecords('pricing'),
+  );
+  return {
+    addedTotals: sumDaySavings(daySavings),
+    avoidedCount: daySavings.reduce(
+      (sum, { avoidedCount }) => sum + avoidedCount,
+      0,
+    ),
+    goalProgress: getGoalProgress(store),
+    previousPercent: computeGoalProgress(
+      store.getRecords('goal'),
+      totalsWithoutDays,
+    )?.percent,
+  };
+}
+
+/** Setup's count of the days since the stop date. `dayCount` is 0 if there were none. */
+export function getPastDayCounting(store) {
+  const [firstPlan] = store.getRecords('plan');
+  return {
+    dayCount: Math.max(
+      0,
+      countDaysBetween(firstPlan.quitDate, firstPlan.startDate),
+    ),
+    isCounted: store.getSummary().setupCountedDayCount > 0,
+  };
 }

@@ -70,6 +70,11 @@ export function findNextDrop(plan, day) {
   return { day: dropDay, ceiling: getPlanCeiling(plan, dropDay) };
 }
 
+export function listNextDrops(plan, day, maxCount) {
+  const drop = maxCount > 0 ? findNextDrop(plan, day) : null;
+  return drop ? [drop, ...listNextDrops(plan, drop.day, maxCount - 1)] : [];
+}
+
 function hasStickAfterPlanCreation(plan, digest) {
   const hasTimedStick =
     digest.lastStickAt !== null &&

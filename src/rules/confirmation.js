@@ -70,3 +70,8 @@ export function createCountCorrection(day, dayRecords, stickCount) {
     remove: removalOrder.slice(0, sticks.length - stickCount),
   };
 }
+
+/** How many sticks with a time a correction to `stickCount` would delete. */
+export function countRemovedTimedSticks(digest, stickCount) {
+  return Math.max(0, digest.stickCount - digest.untimedStickCount - stickCount);
+}

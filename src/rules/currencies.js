@@ -1,3 +1,5 @@
+import countryToCurrency from 'country-to-currency';
+
 function createCodeSet(codes) {
   return new Set(codes.trim().split(/\s+/));
 }
@@ -45,4 +47,13 @@ export function getGoalTargetRange(currency) {
     min: getSmallestAmount(currency),
     max: hasHighPrices(currency) ? '9999999999' : '999999.99',
   };
+}
+
+/** @returns undefined for a region that is not a country, such as `419`. */
+export function findCountryCurrency(countryCode) {
+  return countryToCurrency[countryCode];
+}
+
+export function isKnownCurrency(currency) {
+  return Object.values(countryToCurrency).includes(currency);
 }

@@ -33,3 +33,29 @@ export function listDays(firstDay, lastDay) {
 export function getMonthOfDay(day) {
   return day.slice(0, 7);
 }
+
+export function addMonths(month, monthCount) {
+  const date = new Date(`${month}-01`);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return getMonthOfDay(date.toISOString());
+}
+
+export function getLastDayOfMonth(month) {
+  return addDays(`${addMonths(month, 1)}-01`, -1);
+}
+
+export function listDaysOfMonth(month) {
+  return listDays(`${month}-01`, getLastDayOfMonth(month));
+}
+
+export function getEarlierDay(left, right) {
+  return left < right ? left : right;
+}
+
+export function getLaterDay(left, right) {
+  return left > right ? left : right;
+}
+
+export function clampMonth(month, { min, max }) {
+  return getLaterDay(min, getEarlierDay(month, max));
+}

@@ -26,3 +26,20 @@ export function setEntryTime(entry, at) {
   }
   return { ...entry, at, day, originDay: entry.originDay ?? entry.day };
 }
+
+export const UNDO_WINDOW_MS = 10_000;
+
+export function canUndoEntry(entry, now) {
+  return now.instant - getInstant(entry.at) <= UNDO_WINDOW_MS;
+}
+
+/** @returns The latest timed entry of one of `kinds`, or null. */
+export function findLatestEntry(records, kinds) {
+  return (
+    sortEntries(
+      records.filter(
+        record => kinds.includes(record.kind) && record.at !== null,
+      ),
+    ).pop() ?? null
+  );
+}

@@ -1,5 +1,10 @@
+import { getPlanCeiling } from './ceiling';
+import { addDays } from './days';
 import { Money, roundAmount } from './money';
 import { compareByCreation } from './ordering';
+import { countAvoidedSticks } from './pricing';
+
+const MAX_PROJECTION_DAYS = 50 * 365;
 
 /** A goal stays active until the user has seen it reached, which sets `achievedAt`. */
 export function findActiveGoal(goals) {
@@ -35,8 +40,10 @@ export function computeGoalProgress(goals, totals) {
   const savedAmount = Money.max(0, balance);
   return {
     goal,
-    balance,
     savedAmount,
+    // What earlier goals used beyond the total, after days were un-confirmed.
+    shortfallAmount: Money.max(0, balance.negated()),
+    surplusAmount: Money.max(0, balance.minus(goal.target)),
     remainingAmount: Money.max(0, new Money(goal.target).minus(balance)),
     percent: Math.min(
       100,
@@ -44,4 +51,32 @@ export function computeGoalProgress(goals, totals) {
     ),
     isReached: savedAmount.greaterThanOrEqualTo(goal.target),
   };
+}
+
+/** The number of avoided sticks that covers `amount`. */
+export function countSticksForAmount(amount, pricing) {
+  return new Money(amount)
+    .times(pricing.packSize)
+    .dividedBy(pricing.packPrice)
+    .ceil()
+    .toNumber();
+}
+
+/**
+ * Arithmetic on the plan's ceilings, from `firstDay` on.
+ * @returns The day on which they add up to `stickCount` avoided sticks, or null if that is decades away.
+ */
+export function findGoalDay({ plan, pricing, firstDay, stickCount }) {
+  let remainingCount = stickCount;
+  let day = firstDay;
+  for (; getPlanCeiling(plan, day) > 0; day = addDays(day, 1)) {
+    remainingCount -= countAvoidedSticks(pricing, getPlanCeiling(plan, day));
+    if (remainingCount <= 0) {
+      return day;
+    }
+  }
+  const zeroDayCount = Math.ceil(remainingCount / pricing.baselineDaily);
+  return zeroDayCount > MAX_PROJECTION_DAYS
+    ? null
+    : addDays(day, zeroDayCount - 1);
 }

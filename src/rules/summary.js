@@ -7,6 +7,8 @@ export const SUMMARY_COUNTERS = [
   'confirmedDayCount',
   'zeroDayCount',
   'setupCountedDayCount',
+  'answeredPlanDayCount',
+  'stickDayCount',
   'diaryDayCount',
   'pendingDayCount',
   'sosCount',
@@ -23,11 +25,14 @@ export function summarizeDay(day, digest, { plans, pricings }) {
   const isConfirmed = digest.status === 'confirmed';
   const isOver = isDayOver(plans, day, digest);
   const pricing = isConfirmed ? findPricingForDay(pricings, day) : null;
+  const hasPlan = findPlanForDay(plans, day) !== null;
   const epochDay = toEpochDay(day);
   return {
     confirmedDayCount: Number(isConfirmed),
     zeroDayCount: Number(isConfirmed && digest.stickCount === 0),
     setupCountedDayCount: Number(digest.countedAtSetup),
+    answeredPlanDayCount: Number(hasPlan && digest.status !== 'open'),
+    stickDayCount: Number(digest.stickCount > 0),
     diaryDayCount: Number(
       digest.stickCount + digest.cravingCount + digest.checkInCount > 0,
     ),
@@ -43,9 +48,8 @@ export function summarizeDay(day, digest, { plans, pricings }) {
       ? { [pricing.id]: countAvoidedSticks(pricing, digest.stickCount) }
       : {},
     hasOverDay: isOver,
-    streakDayCount: Number(
-      isConfirmed && !isOver && findPlanForDay(plans, day) !== null,
-    ),
+    streakDayCount: Number(isConfirmed && !isOver && hasPlan),
+    firstConfirmedDay: isConfirmed ? day : null,
     lastConfirmedRun: isConfirmed
       ? { firstEpochDay: epochDay, lastEpochDay: epochDay }
       : null,
@@ -68,6 +72,7 @@ export function combineSummaries(summaries) {
     avoidedByPricingId: {},
     hasOverDay: false,
     streakDayCount: 0,
+    firstConfirmedDay: null,
     lastConfirmedRun: null,
   };
   for (const counter of SUMMARY_COUNTERS) {
@@ -85,6 +90,7 @@ export function combineSummaries(summaries) {
     total.streakDayCount =
       (summary.hasOverDay ? 0 : total.streakDayCount) + summary.streakDayCount;
     total.hasOverDay = total.hasOverDay || summary.hasOverDay;
+    total.firstConfirmedDay ??= summary.firstConfirmedDay;
     total.lastConfirmedRun = joinConfirmedRuns(
       total.lastConfirmedRun,
       summary.lastConfirmedRun,

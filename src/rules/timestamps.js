@@ -46,3 +46,15 @@ export function createMoment(instant, offsetMinutes) {
     minuteOfDay: getMinuteOfDay(timestamp),
   };
 }
+
+/** Zero if the clock was set back to before `timestamp`. */
+export function getElapsedTime(timestamp, now) {
+  const totalMinutes = Math.max(
+    0,
+    Math.floor((now.instant - getInstant(timestamp)) / millisecondsInMinute),
+  );
+  return {
+    hours: Math.floor(totalMinutes / minutesInHour),
+    minutes: totalMinutes % minutesInHour,
+  };
+}

@@ -2,9 +2,11 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import i18n from '../localization/i18n';
 import { getFractionDigits } from '../rules/currencies';
+import { countDaysBetween } from '../rules/days';
 import { parseAmount } from '../rules/input/parseAmount';
-import { roundAmount } from '../rules/money';
+import { Money, roundAmount } from '../rules/money';
 
+const LEDGER_FRACTION_DIGITS = 4;
 const DIGITS_AND_SPACES = /[\d\s\u200e\u200f]/g;
 
 function formatDate(date, formatName) {
@@ -45,6 +47,24 @@ export function createFormatter(locale) {
     return getNumberFormat(options).format(
       Number(roundAmount(amount, currency)),
     );
+  }
+
+  /** Keeps fractions of a cent for the ledger. An ellipsis marks digits that are cut off. */
+  function formatExactMoney(amount, currency) {
+    const truncated = amount.toDecimalPlaces(
+      LEDGER_FRACTION_DIGITS,
+      Money.ROUND_DOWN,
+    );
+    const options = {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: getFractionDigits(currency),
+      maximumFractionDigits: LEDGER_FRACTION_DIGITS,
+    };
+    const text = getNumberFormat(options).format(truncated.toNumber());
+    return truncated.equals(amount)
+      ? text
+      : i18n.t('common.truncatedAmount', { amount: text });
   }
 
   /** The initial text of an amount field. */
@@ -94,6 +114,28 @@ export function createFormatter(locale) {
     return formatDate(parseISO(day), formatName);
   }
 
+  /** Adds the year if it is not the year of `today`. */
+  function formatDayFrom(day, today, formatName = 'dayMonth') {
+    return formatDay(
+      day,
+      day.slice(0, 4) === today.slice(0, 4) ? formatName : `${formatName}Year`,
+    );
+  }
+
+  /** An adverbial phrase: "today", "tomorrow", "on Friday" or "on 24 January". */
+  function formatRelativeDay(day, today) {
+    const dayCount = countDaysBetween(today, day);
+    if (dayCount === 0 || dayCount === 1) {
+      return i18n.t(
+        dayCount === 0 ? 'common.when.today' : 'common.when.tomorrow',
+      );
+    }
+    const isThisWeek = dayCount > 1 && dayCount < 7;
+    return i18n.t('common.when.onDay', {
+      day: isThisWeek ? formatDay(day, 'weekday') : formatDayFrom(day, today),
+    });
+  }
+
   function formatTime(minuteOfDay) {
     // 1 January has no clock change in any zone.
     return formatDate(
@@ -107,7 +149,10 @@ export function createFormatter(locale) {
     formatMoney,
     formatAmountInput,
     parseMoney,
+    formatExactMoney,
     formatDay,
+    formatDayFrom,
+    formatRelativeDay,
     formatTime,
   };
 }

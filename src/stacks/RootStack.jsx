@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useTapLock } from '../components/useTapLock';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useQuery } from '../context/useQuery';
@@ -24,11 +26,16 @@ function createNavigationTheme({ scheme, colors }) {
   };
 }
 
+/** Absorbs the second tap of a double tap that ended the previous phase. */
+const TapShield = () =>
+  useTapLock() && <View className="absolute inset-0" collapsable={false} />;
+
 const RootStack = () => {
   const { splashScreen } = useServices();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const phase = useQuery(getAppPhase);
+  const [launchPhase] = useState(phase);
 
   // The key discards the navigation history when the phase changes.
   return (
@@ -42,6 +49,7 @@ const RootStack = () => {
           <Stack.Screen key={route.name} {...route} />
         ))}
       </Stack.Navigator>
+      {phase !== launchPhase && <TapShield />}
     </NavigationContainer>
   );
 };

@@ -1,29 +1,26 @@
 import { useForm } from 'react-hook-form';
 import i18n from '../../localization/i18n';
+import { parseFields } from '../../rules/input/parseFields';
 
-function parseFields(fieldValues, parsers) {
-  const values = { ...fieldValues };
-  const errors = {};
-  for (const [name, parseField] of Object.entries(parsers)) {
-    const { value, error } = parseField(fieldValues[name], fieldValues);
-    values[name] = value;
-    if (error) {
-      errors[name] = {
-        type: error.code,
-        message: i18n.t(`errors.${error.code}`, error),
-      };
-    }
-  }
-  return { values: Object.keys(errors).length === 0 ? values : {}, errors };
+function resolveForm(fieldValues, parsers) {
+  const { values, errors, isValid } = parseFields(fieldValues, parsers);
+  const formErrors = Object.entries(errors).map(([name, error]) => [
+    name,
+    { type: error.code, message: i18n.t(`errors.${error.code}`, error) },
+  ]);
+  return {
+    values: isValid ? values : {},
+    errors: Object.fromEntries(formErrors),
+  };
 }
 
 /**
  * A react-hook-form form whose `handleSubmit` receives parsed values.
- * @param parsers Map of field name to `(text, allFieldValues) => ({ value } | { error })`.
+ * @param parsers See `parseFields`.
  */
 export function useParsedForm({ parsers, ...formOptions }) {
   return useForm({
     ...formOptions,
-    resolver: fieldValues => parseFields(fieldValues, parsers),
+    resolver: fieldValues => resolveForm(fieldValues, parsers),
   });
 }

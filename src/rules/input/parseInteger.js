@@ -15,3 +15,9 @@ export function parseInteger(text, { min, max }) {
   }
   return acceptInput(value);
 }
+
+/** The result of a minus or plus button. Text that is not a number counts as 0. */
+export function stepInteger(text, step, { min, max }) {
+  const value = Math.trunc(Number(normalizeNumericText(text))) || 0;
+  return Math.min(max, Math.max(min, value + step));
+}

@@ -1,37 +1,48 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
 import TabScreen from '../../components/TabScreen';
 import { useServices } from '../../context/ServicesContext';
 import { useToday } from '../../context/useClock';
 import { useQuery } from '../../context/useQuery';
-import { getDayOverview } from '../../queries/days';
+import { getPlanStatus } from '../../queries/plan';
+import CeilingCard from './components/CeilingCard';
+import ConfirmPrompts from './components/ConfirmPrompts';
+import LastLogRow from './components/LastLogRow';
+import LogBar from './components/LogBar';
+import NextStep from './components/NextStep';
+import StickFreeCard from './components/StickFreeCard';
+import WeekStrip from './components/WeekStrip';
+import { useResumeSos } from './useResumeSos';
 
+function getTitleKey({ isSteppingDown, daysToQuit }) {
+  if (isSteppingDown) {
+    return 'today.title.steppingDown';
+  }
+  return daysToQuit >= 0 ? 'today.title.quitDay' : 'today.title.stopped';
+}
+
+// Each child subscribes to what it shows, so a log does not re-render this component.
 const Today = () => {
   const { t } = useTranslation();
-  const { actions, formatter } = useServices();
+  const { formatter } = useServices();
   const today = useToday();
-  const overview = useQuery(getDayOverview, today);
+  const status = useQuery(getPlanStatus, today);
+  useResumeSos();
   return (
     <TabScreen
       subtitle={formatter.formatDay(today, 'weekdayDayMonth')}
-      title={t('tabs.today')}
+      title={t(getTitleKey(status), { count: Math.abs(status.daysToQuit) })}
+      titleTestID="today-title"
+      footer={<LogBar />}
     >
-      <Card>
-        <AppText variant="figure" testID="today-count">
-          {overview.stickCount}
-        </AppText>
-        <AppText variant="title" testID="today-ceiling">
-          {t('common.sticks', { count: overview.ceiling })}
-        </AppText>
-      </Card>
-      <Button
-        label={t('today.logStick')}
-        variant="neutral"
-        onPress={() => actions.logStick()}
-        testID="log-stick"
-      />
+      <WeekStrip today={today} />
+      {status.isSteppingDown ? (
+        <CeilingCard today={today} status={status} />
+      ) : (
+        <StickFreeCard today={today} />
+      )}
+      <NextStep />
+      <ConfirmPrompts />
+      <LastLogRow today={today} />
     </TabScreen>
   );
 };

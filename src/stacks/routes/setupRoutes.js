@@ -1,5 +1,9 @@
-export const AGE_GATE_ROUTES = [];
+import AgeBlocked from '../../screens/ageGate/AgeBlocked';
+import AgeGate from '../../screens/ageGate/AgeGate';
+import Setup from '../../screens/setup/Setup';
 
-export const BLOCKED_ROUTES = [];
+export const AGE_GATE_ROUTES = [{ name: 'AgeGate', component: AgeGate }];
 
-export const SETUP_ROUTES = [];
+export const BLOCKED_ROUTES = [{ name: 'AgeBlocked', component: AgeBlocked }];
+
+export const SETUP_ROUTES = [{ name: 'Setup', component: Setup }];

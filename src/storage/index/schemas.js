@@ -26,6 +26,7 @@ const summarySchema = z.strictObject({
   avoidedByPricingId: z.record(z.string(), countSchema),
   hasOverDay: z.boolean(),
   streakDayCount: countSchema,
+  firstConfirmedDay: daySchema.nullable(),
   lastConfirmedRun: z
     .strictObject({ firstEpochDay: z.int(), lastEpochDay: z.int() })
     .nullable(),

@@ -4,6 +4,10 @@ const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   '#app :is(button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]):not([aria-hidden="true"] *)';
 
+function waitForFrames(page) {
+  return page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(resolve, 50)))));
+}
+
 async function findAxeViolations(page) {
   // Covered screens stay focusable in the DOM only; a phone detaches them.
   const { violations } = await new AxeBuilder({ page })
@@ -41,6 +45,7 @@ function findSmallTargets(page) {
 
 /** @returns Serious and critical axe violations and undersized controls on the current screen. */
 export async function findAccessibilityProblems(page) {
+  await waitForFrames(page);
   // Press feedback lowers opacity, and so contrast, for 250 ms.
   await page.waitForFunction(() =>
     document
@@ -51,4 +56,17 @@ export async function findAccessibilityProblems(page) {
     ...(await findAxeViolations(page)),
     ...(await findSmallTargets(page)),
   ];
+}
+
+/** @returns The text that extends past the left or right edge of the window. */
+export async function findOverflowingText(page) {
+  await waitForFrames(page);
+  return page.locator('#app [dir=auto]:not([aria-hidden="true"] *)').evaluateAll(elements =>
+    elements
+      .filter(element => {
+        const { left, right } = element.getBoundingClientRect();
+        return left < -1 || right > window.innerWidth + 1;
+      })
+      .map(element => element.textContent),
+  );
 }

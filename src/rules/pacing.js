@@ -1,0 +1,48 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { createMoment, getInstant } from './timestamps';
+
+function countMinutesForward(fromMinute, toMinute) {
+  return (toMinute - fromMinute + minutesInDay) % minutesInDay;
+}
+
+/** Waking hours may cross midnight. */
+export function countWakingMinutes({ wakeMinute, sleepMinute }) {
+  return countMinutesForward(wakeMinute, sleepMinute);
+}
+
+export function getPacingGapMinutes(wakingHours, ceiling) {
+  return Math.floor(countWakingMinutes(wakingHours) / ceiling);
+}
+
+/** @returns `{ gapMinutes, endMinute, isPastBedtime }` while the gap after the last stick runs, otherwise null. */
+export function findRunningGap({ wakingHours, ceiling, lastStickAt, now }) {
+  if (ceiling === 0 || lastStickAt === null) {
+    return null;
+  }
+  const gapMinutes = getPacingGapMinutes(wakingHours, ceiling);
+  // Whole minutes, so that the gap ends at the time shown.
+  const startInstant =
+    Math.floor(getInstant(lastStickAt) / millisecondsInMinute) *
+    millisecondsInMinute;
+  const start = createMoment(startInstant, now.offsetMinutes);
+  const end = createMoment(
+    startInstant + gapMinutes * millisecondsInMinute,
+    now.offsetMinutes,
+  );
+  if (now.instant < start.instant || now.instant >= end.instant) {
+    return null;
+  }
+  const minutesToBedtime = countMinutesForward(
+    start.minuteOfDay,
+    wakingHours.sleepMinute,
+  );
+  const startsInWakingHours =
+    minutesToBedtime <= countWakingMinutes(wakingHours);
+  return {
+    gapMinutes,
+    endMinute: end.minuteOfDay,
+    isPastBedtime: startsInWakingHours
+      ? gapMinutes > minutesToBedtime
+      : end.day > now.day,
+  };
+}

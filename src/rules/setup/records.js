@@ -1,0 +1,105 @@
+import {
+  createConfirmedDayRecord,
+  createCountCorrection,
+} from '../confirmation';
+import { createDayDigest } from '../dayDigest';
+import { addDays, listDays } from '../days';
+import { DEFAULT_PROFILE, DEFAULT_SETTINGS } from '../defaults';
+import { findActiveGoal } from '../goals';
+import { createPlanVersion } from '../planVersions';
+import { createSetupSchedule } from './schedule';
+
+/** The whole days between the stop date and setup. Empty unless the user had already stopped. */
+export function listDaysBeforeSetup(firstPlan) {
+  return listDays(firstPlan.quitDate, addDays(firstPlan.startDate, -1));
+}
+
+/** Days that have sticks or an answer keep them. */
+export function createPastDayRecords(firstPlan, getDayDigest, now) {
+  return listDaysBeforeSetup(firstPlan)
+    .filter(
+      day =>
+        getDayDigest(day).status === 'open' &&
+        getDayDigest(day).stickCount === 0,
+    )
+    .map(day => createConfirmedDayRecord(day, now, { countedAtSetup: true }));
+}
+
+function applyAnswers(defaults, answers) {
+  return Object.fromEntries(
+    Object.entries(defaults).map(([name, value]) => [
+      name,
+      answers[name] ?? value,
+    ]),
+  );
+}
+
+/**
+ * The records of a finished setup, apart from past days. The first is the plan.
+ * @param existing `{ plans, goals, todayRecords }`. Not empty when setup runs again after an unreadable value.
+ */
+export function createSetupRecords({ answers, existing, now, createId }) {
+  const {
+    baselineDaily,
+    packSize,
+    packPrice,
+    currency,
+    goalName,
+    goalTarget,
+    skipCue,
+  } = answers;
+  const createdAt = now.timestamp;
+  const { save: sticks } = createCountCorrection(
+    now.day,
+    existing.todayRecords,
+    answers.sticksToday,
+  );
+  const { untimedStickCount } = createDayDigest([
+    ...existing.todayRecords,
+    ...sticks,
+  ]);
+  const records = [
+    createPlanVersion({
+      id: createId(),
+      plans: existing.plans,
+      schedule: createSetupSchedule(answers, now.day),
+      now,
+      untimedStickCount,
+    }),
+    {
+      kind: 'pricing',
+      id: createId(),
+      createdAt,
+      startDate: now.day,
+      baselineDaily,
+      packSize,
+      packPrice,
+      currency,
+    },
+    applyAnswers(DEFAULT_PROFILE, answers),
+    applyAnswers(DEFAULT_SETTINGS, answers),
+    ...sticks,
+  ];
+  if (goalName) {
+    const id = findActiveGoal(existing.goals)?.id ?? createId();
+    records.push({
+      kind: 'goal',
+      id,
+      createdAt,
+      name: goalName,
+      target: goalTarget,
+      currency,
+      achievedAt: null,
+    });
+  }
+  if (skipCue && answers.mode === 'gradual') {
+    records.push({
+      kind: 'skip',
+      id: createId(),
+      createdAt,
+      ...skipCue,
+      actionId: answers.favoriteActionId,
+    });
+  }
+  return records;
+}

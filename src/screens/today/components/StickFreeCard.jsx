@@ -1,0 +1,64 @@
+import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import SplitRow from '../../../components/SplitRow';
+import Stat from '../../../components/Stat';
+import { useQuery } from '../../../context/useQuery';
+import { getDayOverview } from '../../../queries/days';
+import { getStreaks } from '../../../queries/plan';
+import CardFootnote from './CardFootnote';
+import CountRing from './CountRing';
+
+/** Today's card at a ceiling of zero. It leads with the total, which no stick can lower on another day. */
+const StickFreeCard = ({ today }) => {
+  const { t } = useTranslation();
+  const { stickCount, cravingCount, isOver } = useQuery(getDayOverview, today);
+  const { zeroDayCount, consecutiveDayCount } = useQuery(getStreaks, today);
+  return (
+    <Card>
+      <View className="flex-row items-center gap-4">
+        <CountRing
+          count={zeroDayCount}
+          label={t('today.stickFreeDays', { count: zeroDayCount })}
+          fraction={Math.min(1, zeroDayCount)}
+          testID="stick-free-days"
+        />
+        <View className="flex-1">
+          <AppText variant="small" color="muted">
+            {t('today.aim')}
+          </AppText>
+          <AppText variant="title" className="pb-1" testID="today-ceiling">
+            {t('common.sticks', { count: 0 })}
+          </AppText>
+          <AppText color="muted" testID="consecutive-days">
+            {t('today.consecutiveDays', { count: consecutiveDayCount })}
+          </AppText>
+        </View>
+      </View>
+      <SplitRow className="border-t border-line pt-3">
+        <Stat
+          value={cravingCount}
+          label={t('today.cravingsToday', { count: cravingCount })}
+          testID="today-cravings"
+        />
+        <Stat
+          value={stickCount}
+          label={t('today.sticksToday', { count: stickCount })}
+          testID="today-count"
+        />
+      </SplitRow>
+      {isOver && (
+        <CardFootnote
+          icon={faHeart}
+          color="warm"
+          text={t('today.overMessage', { context: 'atZero' })}
+          testID="over-message"
+        />
+      )}
+    </Card>
+  );
+};
+
+export default StickFreeCard;

@@ -1,0 +1,5 @@
+export function toggleItem(items, item) {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
