@@ -30,7 +30,7 @@ module.exports = {
     fontWeight: {},
     fontSize: mapValues(TEXT_VARIANTS, ({ fontSize, lineHeight }) => [
       `${fontSize}px`,
-      `${lineHeight}px`,
+      lineHeight ? { lineHeight: `${lineHeight}px` } : {},
     ]),
     spacing: {
       px: '1px',

@@ -37,5 +37,6 @@ export function createBrowserAdapters() {
     lifecycle,
     haptics: { playTap() {}, playSuccess() {} },
     splashScreen: { hide() {} },
+    appearance: { setTheme() {} },
   };
 }

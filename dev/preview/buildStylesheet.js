@@ -16,7 +16,7 @@ function createScalableFontSizes() {
         name,
         [
           `min(${fontSize / 16}rem, ${fontSize * maxScale}px)`,
-          String(lineHeight / fontSize),
+          lineHeight ? { lineHeight: String(lineHeight / fontSize) } : {},
         ],
       ],
     ),

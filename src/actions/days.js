@@ -16,11 +16,7 @@ function createAnswerChanges(store, { day, status, stickCount }, now) {
   if (status === 'skipped') {
     return { save: [createSkippedDayRecord(day)], remove: [] };
   }
-  const { save, remove } = createCountCorrection(
-    day,
-    store.getDayRecords(day),
-    stickCount,
-  );
+  const { save, remove } = createCountCorrection(store, day, stickCount);
   return { save: [...save, createConfirmedDayRecord(day, now)], remove };
 }
 

@@ -1,5 +1,5 @@
 import { AGE_GATE_STATE } from '../queries/appPhase';
-import { getExistingSetupRecords, SETUP_DRAFT_STATE } from '../queries/setup';
+import { SETUP_DRAFT_STATE } from '../queries/setup';
 import {
   createPastDayRecords,
   createSetupRecords,
@@ -26,7 +26,7 @@ export function finishSetup({ store, clock, createId }, answers) {
   const now = clock.createEventMoment();
   const records = createSetupRecords({
     answers,
-    existing: getExistingSetupRecords(store, now.day),
+    reader: store,
     now,
     createId,
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 /** Changes an integer within `range`. Its parts have the testIDs `<testID>-decrease`, `-value` and `-increase`. */
 const Stepper = ({
@@ -15,6 +16,7 @@ const Stepper = ({
   testID,
 }) => {
   const { t } = useTranslation();
+  useChangeAnnouncement(valueText);
   return (
     <View className="flex-row items-center justify-between gap-2">
       <IconButton
@@ -28,7 +30,7 @@ const Stepper = ({
       <AppText
         variant="heading"
         className="min-w-11 shrink text-center"
-        aria-live="polite"
+
         testID={`${testID}-value`}
       >
         {valueText}

@@ -38,11 +38,11 @@ const TextField = ({
         className={`flex-row items-center rounded-field border-[1.5px] bg-card ${getBorderClassName({ error, isFocused })}`}
       >
         <TextInput
-          className={`min-w-0 flex-1 px-4 py-3 text-text ${multiline ? 'min-h-28 font-regular text-body' : 'min-h-[54px] font-bold text-heading'}`}
+          className={`min-w-0 flex-1 px-4 py-3 text-text ${multiline ? 'min-h-28 font-regular text-body' : 'min-h-[54px] font-bold text-input'}`}
           aria-label={label}
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
-          maxFontSizeMultiplier={TEXT_VARIANTS.heading.maxScale}
+          maxFontSizeMultiplier={TEXT_VARIANTS.input.maxScale}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           keyboardAppearance={scheme}

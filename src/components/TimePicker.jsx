@@ -7,6 +7,7 @@ import { useServices } from '../context/ServicesContext';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import SegmentedControl from './SegmentedControl';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 const QUARTER_HOURS = ['00', '15', '30', '45'];
 
@@ -14,6 +15,8 @@ const QUARTER_HOURS = ['00', '15', '30', '45'];
 const TimePicker = ({ label, minuteOfDay, onChange, testID }) => {
   const { t } = useTranslation();
   const { formatter } = useServices();
+  const timeText = formatter.formatTime(minuteOfDay);
+  useChangeAnnouncement(timeText);
   const minuteOfHour = minuteOfDay % minutesInHour;
   const addHours = hourCount =>
     onChange(
@@ -33,8 +36,8 @@ const TimePicker = ({ label, minuteOfDay, onChange, testID }) => {
           onPress={() => addHours(-1)}
           testID={`${testID}-earlier`}
         />
-        <AppText variant="title" aria-live="polite" testID={`${testID}-value`}>
-          {formatter.formatTime(minuteOfDay)}
+        <AppText variant="title" testID={`${testID}-value`}>
+          {timeText}
         </AppText>
         <IconButton
           icon={faPlus}

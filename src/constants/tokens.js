@@ -50,6 +50,8 @@ export const TEXT_VARIANTS = {
   body: { fontSize: 15, lineHeight: 21, weight: 'regular', maxScale: 2 },
   small: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2 },
   button: { fontSize: 16, lineHeight: 21, weight: 'bold', maxScale: 1.5 },
+  // No line height: on iOS it shifts the text of a single-line input.
+  input: { fontSize: 18, weight: 'bold', maxScale: 1.8 },
   // For text in a fixed grid: the tab bar, the week strip, calendars and chart axes.
   gridValue: { fontSize: 15, lineHeight: 20, weight: 'bold', maxScale: 1.2 },
   gridLabel: { fontSize: 12, lineHeight: 16, weight: 'medium', maxScale: 1.1 },

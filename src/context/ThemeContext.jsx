@@ -1,8 +1,9 @@
 import { vars } from 'nativewind';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { COLORS } from '../constants/tokens';
 import { getThemeSetting } from '../queries/profile';
+import { useServices } from './ServicesContext';
 import { useQuery } from './useQuery';
 
 function createTheme(scheme) {
@@ -22,6 +23,11 @@ export const ThemeProvider = ({ children }) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeSetting = useQuery(getThemeSetting);
   const theme = THEMES[themeSetting === 'system' ? systemScheme : themeSetting];
+  const { appearance } = useServices();
+
+  useEffect(() => {
+    appearance.setTheme(themeSetting);
+  }, [appearance, themeSetting]);
 
   return (
     <ThemeContext.Provider value={theme}>

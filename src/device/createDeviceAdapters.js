@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { createId } from './createId';
 import { haptics } from './haptics';
 import { createKeyValueStore } from './keyValueStore';
@@ -17,6 +18,7 @@ export function createDeviceAdapters() {
     locale: readLocale(),
     createId,
     lifecycle,
+    appearance,
     haptics,
     splashScreen,
   };

@@ -58,12 +58,10 @@ export function getDayReview(store, today) {
       );
     }
   }
-  const overviews = openDays
-    .slice(0, MAX_REVIEW_DAYS)
-    .map(day => ({
-      ...getDayOverview(store, day),
-      usualCount: getPricing(store, day).baselineDaily,
-    }));
+  const overviews = openDays.slice(0, MAX_REVIEW_DAYS).map(day => ({
+    ...getDayOverview(store, day),
+    usualCount: getPricing(store, day).baselineDaily,
+  }));
   return {
     overviews,
     earlierDayCount: Math.max(

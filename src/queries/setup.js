@@ -33,19 +33,11 @@ export function getSetupDraft(store, today, countryCode) {
     : { stepIndex: 0, fields };
 }
 
-export function getExistingSetupRecords(store, today) {
-  return {
-    plans: store.getRecords('plan'),
-    goals: store.getRecords('goal'),
-    todayRecords: store.getDayRecords(today),
-  };
-}
-
 /** The step that Today will show once `answers` are saved. */
 export function previewFirstStep(store, answers, now) {
   const records = createSetupRecords({
     answers,
-    existing: getExistingSetupRecords(store, now.day),
+    reader: store,
     now,
     createId: () => 'preview',
   });

@@ -36,12 +36,12 @@ export function createSkippedDayRecord(day) {
 }
 
 // Ids come from the day and index, so the same correction on two phones merges into one.
-function createUntimedSticks(day, existingSticks, addedCount) {
-  const usedIds = new Set(existingSticks.map(stick => stick.id));
+function createUntimedSticks(day, findRecord, addedCount) {
   const sticks = [];
   for (let index = 1; sticks.length < addedCount; index += 1) {
     const id = `${day}.${String(index).padStart(3, '0')}`;
-    if (!usedIds.has(id)) {
+    // The stick with this id can be on another day, if it was moved.
+    if (!findRecord({ kind: 'stickLog', id, day })) {
       sticks.push({ kind: 'stickLog', id, day, at: null, triggerId: null });
     }
   }
@@ -52,11 +52,15 @@ function createUntimedSticks(day, existingSticks, addedCount) {
  * Lowering a count removes untimed sticks first, then the latest timed ones.
  * @returns The `{ save, remove }` records that give `day` exactly `stickCount` sticks.
  */
-export function createCountCorrection(day, dayRecords, stickCount) {
-  const sticks = filterByKind(dayRecords, 'stickLog');
+export function createCountCorrection(
+  { getDayRecords, findRecord },
+  day,
+  stickCount,
+) {
+  const sticks = filterByKind(getDayRecords(day), 'stickLog');
   if (stickCount >= sticks.length) {
     return {
-      save: createUntimedSticks(day, sticks, stickCount - sticks.length),
+      save: createUntimedSticks(day, findRecord, stickCount - sticks.length),
       remove: [],
     };
   }

@@ -1,4 +1,5 @@
 import countryToCurrency from 'country-to-currency';
+import getSymbolFromCurrency from 'currency-symbol-map';
 
 function createCodeSet(codes) {
   return new Set(codes.trim().split(/\s+/));
@@ -56,4 +57,22 @@ export function findCountryCurrency(countryCode) {
 
 export function isKnownCurrency(currency) {
   return Object.values(countryToCurrency).includes(currency);
+}
+
+// Signs that people type but that neither Intl nor the symbol table lists.
+const WRITTEN_SIGNS = {
+  CHF: ['Fr'],
+  CNY: ['元'],
+  EUR: ['euro', 'euros'],
+  JPY: ['円'],
+  KRW: ['원'],
+  RUB: ['руб', 'р'],
+  UAH: ['грн'],
+};
+
+export function listWrittenSigns(currency) {
+  return [
+    getSymbolFromCurrency(currency) ?? currency,
+    ...(WRITTEN_SIGNS[currency] ?? []),
+  ];
 }

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import i18n from '../localization/i18n';
-import { getFractionDigits } from '../rules/currencies';
+import { getFractionDigits, listWrittenSigns } from '../rules/currencies';
 import { countDaysBetween } from '../rules/days';
 import { parseAmount } from '../rules/input/parseAmount';
 import { Money, roundAmount } from '../rules/money';
@@ -74,17 +74,17 @@ export function createFormatter(locale) {
 
   function listCurrencySigns(currency) {
     const options = { style: 'currency', currency, ...getDigitOptions(0) };
-    const formats = [
+    const localSigns = [
       getNumberFormat(options),
       getNumberFormat(options, 'en'),
-      getNumberFormat({ ...options, currencyDisplay: 'narrowSymbol' }, 'en'),
-    ];
-    return formats.map(numberFormat =>
+    ].map(numberFormat =>
       numberFormat
         .format(1)
         .replace(formatNumber(1), '')
         .replace(DIGITS_AND_SPACES, ''),
     );
+    // Hermes ignores `currencyDisplay: 'narrowSymbol'`, so the short sign comes from a table.
+    return [...localSigns, ...listWrittenSigns(currency)];
   }
 
   /** `parseAmount` in the user's locale, with the bounds of a range error formatted for display. */

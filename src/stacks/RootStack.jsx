@@ -8,6 +8,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useQuery } from '../context/useQuery';
 import { getAppPhase } from '../queries/appPhase';
 import { ROUTES_BY_PHASE } from './routes';
+import { DEFAULT_OPTIONS } from './screenOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -44,7 +45,7 @@ const RootStack = () => {
       theme={navigationTheme}
       onReady={splashScreen.hide}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={DEFAULT_OPTIONS}>
         {ROUTES_BY_PHASE[phase].map(route => (
           <Stack.Screen key={route.name} {...route} />
         ))}

@@ -1,21 +1,22 @@
 import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faPiggyBank } from '@fortawesome/free-solid-svg-icons/faPiggyBank';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import { MIN_EDGE_INSET } from '../components/ScreenFrame';
 import Touchable from '../components/Touchable';
-import { stepsDownIcon } from '../constants/icons';
+import { stepsDownIcon, sunIcon } from '../constants/icons';
 import { useTheme } from '../context/ThemeContext';
 
 const TABS = {
-  Today: { id: 'today', icon: faSun },
+  Today: { id: 'today', icon: sunIcon },
   Plan: { id: 'plan', icon: stepsDownIcon },
   Savings: { id: 'savings', icon: faPiggyBank },
   Progress: { id: 'progress', icon: faChartSimple },
 };
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const TAB_COUNT_BEFORE_SOS = 2;
 
 const TabButton = ({ tab, selected, onPress }) => {
@@ -23,7 +24,7 @@ const TabButton = ({ tab, selected, onPress }) => {
   const color = selected ? 'primary' : 'muted';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={selected}
       className="h-16 flex-1 items-center justify-center gap-1"
       onPress={onPress}
@@ -46,7 +47,7 @@ const SosButton = ({ onPress }) => {
   return (
     <View className="mb-2.5 rounded-full bg-page p-1">
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={false}
         aria-label={t('tabs.sosLabel')}
         className="h-[62px] w-[62px] items-center justify-center rounded-full bg-primary"

@@ -1,6 +1,6 @@
 import { createEmitter } from '../utils/emitter';
 import { openDatabase } from './database';
-import { attemptRepeatableWrite } from './errors';
+import { attemptRepeatableWrite, StoreWriteError } from './errors';
 import { createQueryObserver } from './queryObserver';
 
 /**
@@ -50,9 +50,15 @@ export function openStore({ keyValueStore, getInstant, onUnreadableValue }) {
   }
 
   function eraseAll() {
-    keyValueStore.erase();
-    database = openDatabase(keyValueStore, scheduleQuarantine);
-    notifyListeners({});
+    try {
+      keyValueStore.erase();
+    } catch (error) {
+      throw new StoreWriteError(error);
+    } finally {
+      // A failed erase can still have removed keys.
+      database = openDatabase(keyValueStore, scheduleQuarantine);
+      notifyListeners({});
+    }
   }
 
   const reader = Object.fromEntries(

@@ -36,9 +36,9 @@ function applyAnswers(defaults, answers) {
 
 /**
  * The records of a finished setup, apart from past days. The first is the plan.
- * @param existing `{ plans, goals, todayRecords }`. Not empty when setup runs again after an unreadable value.
+ * @param reader The store's read methods. The store is not empty when setup runs again after an unreadable value.
  */
-export function createSetupRecords({ answers, existing, now, createId }) {
+export function createSetupRecords({ answers, reader, now, createId }) {
   const {
     baselineDaily,
     packSize,
@@ -50,18 +50,18 @@ export function createSetupRecords({ answers, existing, now, createId }) {
   } = answers;
   const createdAt = now.timestamp;
   const { save: sticks } = createCountCorrection(
+    reader,
     now.day,
-    existing.todayRecords,
     answers.sticksToday,
   );
   const { untimedStickCount } = createDayDigest([
-    ...existing.todayRecords,
+    ...reader.getDayRecords(now.day),
     ...sticks,
   ]);
   const records = [
     createPlanVersion({
       id: createId(),
-      plans: existing.plans,
+      plans: reader.getRecords('plan'),
       schedule: createSetupSchedule(answers, now.day),
       now,
       untimedStickCount,
@@ -81,7 +81,7 @@ export function createSetupRecords({ answers, existing, now, createId }) {
     ...sticks,
   ];
   if (goalName) {
-    const id = findActiveGoal(existing.goals)?.id ?? createId();
+    const id = findActiveGoal(reader.getRecords('goal'))?.id ?? createId();
     records.push({
       kind: 'goal',
       id,

@@ -21,8 +21,12 @@ const Plan = ({ navigation }) => {
   return (
     <TabScreen
       subtitle={t(`common.modes.${status.mode}`)}
-      title={t(isSteppingDown ? 'plan.zeroOn' : 'plan.zeroSince', {
-        day: formatter.formatDayFrom(plan.quitDate, today),
+      title={t(isSteppingDown ? 'plan.zeroOn' : 'plan.quitOn', {
+        day: formatter.formatDayFrom(
+          plan.quitDate,
+          today,
+          isSteppingDown ? 'dayMonth' : 'shortDayMonth',
+        ),
       })}
       titleTestID="plan-quit-date"
       action={

@@ -8,7 +8,7 @@ import { useServices } from '../../../context/ServicesContext';
 import SavingsChart from './SavingsChart';
 
 // A longer amount does not fit a 320-point screen at the figure size.
-const MAX_FIGURE_LENGTH = 9;
+const MAX_FIGURE_LENGTH = 8;
 
 const TotalCard = ({
   savings: { total, otherTotals, avoidedCount, confirmedDayCount },

@@ -16,7 +16,7 @@ import { getSosProgress } from '../../../rules/sos';
 const MAX_DIAMETER = 280;
 const WINDOW_HEIGHT_SHARE = 0.36;
 const EXHALED_SCALE = 0.68;
-const INHALED_SCALE = 1;
+const INHALED_SCALE = 0.92;
 
 const BreathingGuide = ({ session, isInhaling }) => {
   const { t } = useTranslation();

@@ -44,7 +44,7 @@ const CeilingCard = ({ today, status: { ceiling, nextDrop } }) => {
   const { stickCount, isOver } = overview;
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center gap-4">
+      <View className="flex-row gap-4">
         <CountRing
           count={stickCount}
           label={t('today.logged')}
@@ -52,7 +52,7 @@ const CeilingCard = ({ today, status: { ceiling, nextDrop } }) => {
           color={isOver ? 'warm' : 'primary'}
           testID="today-count"
         />
-        <View className="flex-1">
+        <View className="flex-1 justify-center">
           <AppText variant="small" color="muted">
             {t('today.ceiling')}
           </AppText>

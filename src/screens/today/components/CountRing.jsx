@@ -16,7 +16,14 @@ const CIRCLE_PROPS = {
 };
 
 /** @param fraction The filled part of the ring, from 0 to 1. @param color A token name. */
-const CountRing = ({ count, label, fraction, color = 'primary', testID }) => {
+const CountRing = ({
+  count,
+  label,
+  fraction,
+  color = 'primary',
+  isCompact = count >= 100,
+  testID,
+}) => {
   const { colors } = useTheme();
   return (
     <View
@@ -39,14 +46,18 @@ const CountRing = ({ count, label, fraction, color = 'primary', testID }) => {
         </Svg>
       </View>
       <AppText
-        variant={count < 100 ? 'figure' : 'title'}
+        variant={isCompact ? 'title' : 'figure'}
         weight="black"
-        className="-mb-1"
+        className={isCompact ? 'mb-0' : '-mb-1'}
         testID={testID}
       >
         {count}
       </AppText>
-      <AppText variant="gridLabel" color="muted">
+      <AppText
+        variant="gridLabel"
+        color="muted"
+        className="w-[70px] text-center"
+      >
         {label}
       </AppText>
     </View>

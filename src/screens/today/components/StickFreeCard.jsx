@@ -1,8 +1,10 @@
+import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import IconBadge from '../../../components/IconBadge';
 import SplitRow from '../../../components/SplitRow';
 import Stat from '../../../components/Stat';
 import { useQuery } from '../../../context/useQuery';
@@ -11,21 +13,26 @@ import { getStreaks } from '../../../queries/plan';
 import CardFootnote from './CardFootnote';
 import CountRing from './CountRing';
 
-/** Today's card at a ceiling of zero. It leads with the total, which no stick can lower on another day. */
+/** Today's card at a ceiling of zero. It leads with the total of stick-free days, which a slip does not lower. */
 const StickFreeCard = ({ today }) => {
   const { t } = useTranslation();
   const { stickCount, cravingCount, isOver } = useQuery(getDayOverview, today);
   const { zeroDayCount, consecutiveDayCount } = useQuery(getStreaks, today);
   return (
     <Card>
-      <View className="flex-row items-center gap-4">
-        <CountRing
-          count={zeroDayCount}
-          label={t('today.stickFreeDays', { count: zeroDayCount })}
-          fraction={Math.min(1, zeroDayCount)}
-          testID="stick-free-days"
-        />
-        <View className="flex-1">
+      <View className="flex-row gap-4">
+        {zeroDayCount === 0 ? (
+          <IconBadge icon={faFlag} size="large" />
+        ) : (
+          <CountRing
+            count={zeroDayCount}
+            label={t('today.stickFreeDays', { count: zeroDayCount })}
+            fraction={1}
+            isCompact
+            testID="stick-free-days"
+          />
+        )}
+        <View className="flex-1 justify-center">
           <AppText variant="small" color="muted">
             {t('today.aim')}
           </AppText>
