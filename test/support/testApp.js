@@ -40,6 +40,7 @@ export function createTestApp({
     lifecycle: { subscribeToForeground: foregroundEvents.subscribe },
     haptics: { playTap() {}, playSuccess() {} },
     splashScreen: { hide() {} },
+    appearance: { setTheme() {} },
     ...adapters,
   });
   if (history) {

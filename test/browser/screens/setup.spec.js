@@ -14,15 +14,27 @@ test('every gradual setup step is accessible', async ({ app }) => {
       13: () => app.tapElement('cue-coffee'),
       15: () => app.tapElement('reminder-evening'),
     },
-    onStep: step => expectAccessibleScreen(app, `setup-gradual-${String(step).padStart(2, '0')}`),
+    onStep: step =>
+      expectAccessibleScreen(
+        app,
+        `setup-gradual-${String(step).padStart(2, '0')}`,
+      ),
   });
 });
 
-for (const [mode, fieldId] of [['quit_now', 'field-sticks-today'], ['stopped', 'field-days-since-stop']]) {
+for (const [mode, fieldId] of [
+  ['quit_now', 'field-sticks-today'],
+  ['stopped', 'field-days-since-stop'],
+]) {
   test(`the ${mode} setup steps are accessible`, async ({ app }) => {
     await startSetup(app, {
-      answers: { 2: () => app.tapElement(`mode-${mode}`), 7: () => app.fillField(fieldId, '12') },
-      onStep: step => MODE_SPECIFIC_STEPS.includes(step) && expectAccessibleScreen(app, `setup-${mode}-${step}`),
+      answers: {
+        2: () => app.tapElement(`mode-${mode}`),
+        7: () => app.fillField(fieldId, '12'),
+      },
+      onStep: step =>
+        MODE_SPECIFIC_STEPS.includes(step) &&
+        expectAccessibleScreen(app, `setup-${mode}-${step}`),
     });
   });
 }

@@ -5,12 +5,21 @@ const CONTROL_SELECTOR =
   '#app :is(button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]):not([aria-hidden="true"] *)';
 
 function waitForFrames(page) {
-  return page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(resolve, 50)))));
+  return page.evaluate(
+    () =>
+      new Promise(resolve =>
+        requestAnimationFrame(() =>
+          requestAnimationFrame(() => setTimeout(resolve, 50)),
+        ),
+      ),
+  );
 }
 
 async function findAxeViolations(page) {
   // Covered screens stay focusable in the DOM only; a phone detaches them.
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .include('#app')
     .exclude('[aria-hidden="true"]')
     .analyze();
@@ -61,12 +70,14 @@ export async function findAccessibilityProblems(page) {
 /** @returns The text that extends past the left or right edge of the window. */
 export async function findOverflowingText(page) {
   await waitForFrames(page);
-  return page.locator('#app [dir=auto]:not([aria-hidden="true"] *)').evaluateAll(elements =>
-    elements
-      .filter(element => {
-        const { left, right } = element.getBoundingClientRect();
-        return left < -1 || right > window.innerWidth + 1;
-      })
-      .map(element => element.textContent),
-  );
+  return page
+    .locator('#app [dir=auto]:not([aria-hidden="true"] *)')
+    .evaluateAll(elements =>
+      elements
+        .filter(element => {
+          const { left, right } = element.getBoundingClientRect();
+          return left < -1 || right > window.innerWidth + 1;
+        })
+        .map(element => element.textContent),
+    );
 }

@@ -42,8 +42,15 @@ export function createAppDriver(page, timeZone) {
   const getElement = testId =>
     page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`);
 
+  async function tapElements(...testIds) {
+    for (const testId of testIds) {
+      await getElement(testId).click();
+    }
+  }
+
   return {
     page,
+    tapElements,
     openApp,
     resumeAt,
     getElement,

@@ -10,9 +10,14 @@ const DEFAULT_ANSWERS = {
  * Answers and passes setup steps until step `untilStep` shows, or until setup ends.
  * @param answers Map of step number to a function that fills that step.
  */
-export async function runSetup(app, { answers, fromStep = 1, untilStep = STEP_COUNT + 1, onStep } = {}) {
+export async function runSetup(
+  app,
+  { answers, fromStep = 1, untilStep = STEP_COUNT + 1, onStep } = {},
+) {
   for (let step = fromStep; step < untilStep; step += 1) {
-    await expect(app.getElement('setup-step')).toHaveText(`${step}/${STEP_COUNT}`);
+    await expect(app.getElement('setup-step')).toHaveText(
+      `${step}/${STEP_COUNT}`,
+    );
     await { ...DEFAULT_ANSWERS, ...answers }[step]?.(app);
     await onStep?.(step);
     await app.tapElement('setup-next');
