@@ -4,6 +4,7 @@ import {
   millisecondsInMinute,
   millisecondsInWeek,
 } from 'date-fns/constants';
+import { createBillingCommandGroup } from './billingCommands';
 import { SAMPLE_HISTORIES } from './samples/sampleHistories';
 import { writeHistory } from './samples/writeHistory';
 
@@ -54,5 +55,6 @@ export function createDevCommandGroups({ services, timeSource }) {
         { label: 'A fresh install', run: store.eraseAll },
       ],
     },
+    createBillingCommandGroup(services),
   ];
 }

@@ -1,8 +1,11 @@
 import { bindActions } from './actions/bindActions';
+import { startEntitlementListener } from './actions/listeners/entitlement';
+import { startMilestoneListener } from './actions/listeners/milestones';
 import { createClock } from './services/clock';
 import { createFormatter } from './services/formatter';
 import { createNotices } from './services/notices';
 import { openStore } from './storage/store';
+import { createSync } from './sync/createSync';
 import { createObservable } from './utils/emitter';
 
 /**
@@ -18,7 +21,7 @@ export function createServices(adapters) {
     getInstant: clock.getInstant,
     onUnreadableValue: () => notices.showNotice('unreadableData'),
   });
-  const context = {
+  const coreServices = {
     ...deviceServices,
     store,
     clock,
@@ -26,11 +29,16 @@ export function createServices(adapters) {
     undoableEntry: createObservable(null),
   };
 
+  const context = { ...coreServices, sync: createSync(coreServices) };
+
   /** Starts timers and listeners. @returns A function that stops them. */
   function startServices() {
     const stopFunctions = [
       clock.startTimer(),
       adapters.lifecycle.subscribeToForeground(clock.refreshNow),
+      startMilestoneListener(context),
+      startEntitlementListener(context),
+      context.sync.start(),
     ];
     return () => stopFunctions.forEach(stop => stop());
   }

@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { lifecycle } from '../../src/device/lifecycle';
 import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
+import { createLocalBilling } from '../standIns/localBilling';
+import { createBrowserNetwork } from './browserNetwork';
 import {
   APP_STORE_PREFIX,
   createLocalKeyValueStore,
@@ -29,9 +31,12 @@ function readBrowserLocale() {
 
 export function createBrowserAdapters() {
   const devStore = createLocalKeyValueStore(DEV_STORE_PREFIX);
+  const timeSource = createAdjustableTimeSource(browserTimeSource, devStore);
   return {
     keyValueStore: createLocalKeyValueStore(APP_STORE_PREFIX),
-    timeSource: createAdjustableTimeSource(browserTimeSource, devStore),
+    timeSource,
+    billing: createLocalBilling({ devStore, timeSource }),
+    network: createBrowserNetwork(),
     locale: readBrowserLocale(),
     createId: () => createUuid(),
     lifecycle,

@@ -7,6 +7,7 @@ import { createDeviceAdapters } from '../../src/device/createDeviceAdapters';
 import { createKeyValueStore } from '../../src/device/keyValueStore';
 import { createDevCommandGroups } from '../devCommands';
 import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
+import { createLocalBilling } from '../standIns/localBilling';
 import { addDevMenuItems } from './devMenu';
 
 const DEV_STORE_ID = 'downstep-dev';
@@ -14,9 +15,11 @@ const DEV_STORE_ID = 'downstep-dev';
 function createDevAdapters() {
   const adapters = createDeviceAdapters();
   const devStore = createKeyValueStore(DEV_STORE_ID);
+  const timeSource = createAdjustableTimeSource(adapters.timeSource, devStore);
   return {
     ...adapters,
-    timeSource: createAdjustableTimeSource(adapters.timeSource, devStore),
+    timeSource,
+    billing: createLocalBilling({ devStore, timeSource }),
   };
 }
 

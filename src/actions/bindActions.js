@@ -1,8 +1,12 @@
 import { StoreWriteError } from '../storage/errors';
+import * as accountActions from './account';
+import * as billingActions from './billing';
 import * as dayActions from './days';
+import * as diaryActions from './diary';
 import * as goalActions from './goals';
 import * as logActions from './logs';
 import * as planActions from './plan';
+import * as practiceActions from './practices';
 import * as pricingActions from './pricing';
 import * as profileActions from './profile';
 import * as promptActions from './prompts';
@@ -13,10 +17,14 @@ import * as triggerActions from './triggers';
 
 // Every export of these modules is an action: a function of `(context, ...parameters)`.
 const ACTIONS = {
+  ...accountActions,
+  ...billingActions,
   ...dayActions,
+  ...diaryActions,
   ...goalActions,
   ...logActions,
   ...planActions,
+  ...practiceActions,
   ...pricingActions,
   ...profileActions,
   ...promptActions,

@@ -4,6 +4,7 @@ import { haptics } from './haptics';
 import { createKeyValueStore } from './keyValueStore';
 import { lifecycle } from './lifecycle';
 import { readLocale } from './locale';
+import { createNetwork } from './network';
 import { splashScreen } from './splashScreen';
 import { timeSource } from './timeSource';
 
@@ -19,6 +20,7 @@ export function createDeviceAdapters() {
     createId,
     lifecycle,
     appearance,
+    network: createNetwork(),
     haptics,
     splashScreen,
   };

@@ -4,6 +4,7 @@ import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStor
 import { createServices } from '../../src/createServices';
 import { createEmitter } from '../../src/utils/emitter';
 import { DEFAULT_TIME, DEFAULT_TIME_ZONE } from './defaults';
+import { createOfflineNetwork } from './offlineNetwork';
 
 const DEFAULT_LOCALE = {
   languageTag: 'en-IE',
@@ -41,6 +42,7 @@ export function createTestApp({
     haptics: { playTap() {}, playSuccess() {} },
     splashScreen: { hide() {} },
     appearance: { setTheme() {} },
+    network: createOfflineNetwork(),
     ...adapters,
   });
   if (history) {

@@ -1,11 +1,17 @@
+import account from './account.json';
 import common from './common.json';
 import coping from './coping.json';
 import days from './days.json';
+import diary from './diary.json';
 import errors from './errors.json';
 import goal from './goal.json';
+import insights from './insights.json';
+import milestones from './milestones.json';
 import nextStep from './nextStep.json';
 import notices from './notices.json';
+import paywall from './paywall.json';
 import plan from './plan.json';
+import practices from './practices.json';
 import pricing from './pricing.json';
 import quitDay from './quitDay.json';
 import savings from './savings.json';
@@ -18,14 +24,20 @@ import triggers from './triggers.json';
 import whatCounts from './whatCounts.json';
 
 export default {
+  account,
   common,
   coping,
   days,
+  diary,
   errors,
   goal,
+  insights,
+  milestones,
   nextStep,
   notices,
+  paywall,
   plan,
+  practices,
   pricing,
   quitDay,
   savings,

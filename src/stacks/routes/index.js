@@ -1,6 +1,8 @@
 import MainTabs from '../MainTabs';
+import accountRoutes from './accountRoutes';
 import dayRoutes from './dayRoutes';
 import planRoutes from './planRoutes';
+import progressRoutes from './progressRoutes';
 import savingsRoutes from './savingsRoutes';
 import { AGE_GATE_ROUTES, BLOCKED_ROUTES, SETUP_ROUTES } from './setupRoutes';
 import sosRoutes from './sosRoutes';
@@ -10,7 +12,7 @@ import todayRoutes from './todayRoutes';
 export const ROUTES_BY_PHASE = {
   ageGate: AGE_GATE_ROUTES,
   blocked: BLOCKED_ROUTES,
-  setup: SETUP_ROUTES,
+  setup: [...SETUP_ROUTES, ...accountRoutes],
   main: [
     { name: 'Tabs', component: MainTabs },
     ...todayRoutes,
@@ -18,5 +20,7 @@ export const ROUTES_BY_PHASE = {
     ...savingsRoutes,
     ...dayRoutes,
     ...sosRoutes,
+    ...progressRoutes,
+    ...accountRoutes,
   ],
 };

@@ -1,0 +1,3 @@
+export function createBillingCommandGroup() {
+  return { title: 'Billing', commands: [] };
+}

@@ -1,0 +1,4 @@
+/** @returns A function that stops the listener. */
+export function startEntitlementListener() {
+  return () => {};
+}

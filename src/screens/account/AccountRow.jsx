@@ -1,0 +1,3 @@
+const AccountRow = () => null;
+
+export default AccountRow;

@@ -1,0 +1,3 @@
+const SignInRow = () => null;
+
+export default SignInRow;
