@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { lifecycle } from '../../src/device/lifecycle';
 import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
 import { createLocalBilling } from '../standIns/localBilling';
+import { createLocalKeychain } from '../standIns/localKeychain';
 import { createBrowserNetwork } from './browserNetwork';
 import {
   APP_STORE_PREFIX,
@@ -34,6 +35,7 @@ export function createBrowserAdapters() {
   const timeSource = createAdjustableTimeSource(browserTimeSource, devStore);
   return {
     keyValueStore: createLocalKeyValueStore(APP_STORE_PREFIX),
+    keychain: createLocalKeychain(devStore),
     timeSource,
     billing: createLocalBilling({ devStore, timeSource }),
     network: createBrowserNetwork(),

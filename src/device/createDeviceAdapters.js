@@ -1,6 +1,7 @@
 import { appearance } from './appearance';
 import { createId } from './createId';
 import { haptics } from './haptics';
+import { keychain } from './keychain';
 import { createKeyValueStore } from './keyValueStore';
 import { lifecycle } from './lifecycle';
 import { readLocale } from './locale';
@@ -15,6 +16,7 @@ const STORE_ID = 'downstep';
 export function createDeviceAdapters() {
   return {
     keyValueStore: createKeyValueStore(STORE_ID),
+    keychain,
     timeSource,
     locale: readLocale(),
     createId,

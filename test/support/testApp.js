@@ -1,5 +1,6 @@
 import { createRandom } from '../../dev/samples/random';
 import { writeHistory } from '../../dev/samples/writeHistory';
+import { createLocalKeychain } from '../../dev/standIns/localKeychain';
 import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
 import { createServices } from '../../src/createServices';
 import { createEmitter } from '../../src/utils/emitter';
@@ -25,6 +26,7 @@ export function createTestApp({
   time = DEFAULT_TIME,
   timeZone = DEFAULT_TIME_ZONE,
   keyValueStore = createMemoryKeyValueStore(),
+  keychain = createLocalKeychain(createMemoryKeyValueStore()),
   history,
   adapters,
 } = {}) {
@@ -32,6 +34,7 @@ export function createTestApp({
   const foregroundEvents = createEmitter();
   const services = createServices({
     keyValueStore,
+    keychain,
     timeSource: {
       getInstant: () => device.instant,
       getTimeZone: () => device.timeZone,
@@ -69,6 +72,7 @@ export function createTestApp({
         time: device.instant,
         timeZone: device.timeZone,
         keyValueStore,
+        keychain,
         adapters,
       }),
   };

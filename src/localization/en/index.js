@@ -15,6 +15,7 @@ import practices from './practices.json';
 import pricing from './pricing.json';
 import quitDay from './quitDay.json';
 import savings from './savings.json';
+import settings from './settings.json';
 import setup from './setup.json';
 import skips from './skips.json';
 import sos from './sos.json';
@@ -41,6 +42,7 @@ export default {
   pricing,
   quitDay,
   savings,
+  settings,
   setup,
   skips,
   sos,

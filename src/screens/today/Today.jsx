@@ -1,4 +1,6 @@
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/IconButton';
 import TabScreen from '../../components/TabScreen';
 import { useServices } from '../../context/ServicesContext';
 import { useToday } from '../../context/useClock';
@@ -21,7 +23,7 @@ function getTitleKey({ isSteppingDown, daysToQuit }) {
 }
 
 // Each child subscribes to what it shows, so a log does not re-render this component.
-const Today = () => {
+const Today = ({ navigation }) => {
   const { t } = useTranslation();
   const { formatter } = useServices();
   const today = useToday();
@@ -32,6 +34,14 @@ const Today = () => {
       subtitle={formatter.formatDay(today, 'weekdayDayMonth')}
       title={t(getTitleKey(status), { count: Math.abs(status.daysToQuit) })}
       titleTestID="today-title"
+      action={
+        <IconButton
+          icon={faGear}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+          testID="open-settings"
+        />
+      }
       footer={<LogBar />}
     >
       <WeekStrip today={today} />

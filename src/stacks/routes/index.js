@@ -4,6 +4,7 @@ import dayRoutes from './dayRoutes';
 import planRoutes from './planRoutes';
 import progressRoutes from './progressRoutes';
 import savingsRoutes from './savingsRoutes';
+import settingsRoutes from './settingsRoutes';
 import { AGE_GATE_ROUTES, BLOCKED_ROUTES, SETUP_ROUTES } from './setupRoutes';
 import sosRoutes from './sosRoutes';
 import todayRoutes from './todayRoutes';
@@ -21,6 +22,7 @@ export const ROUTES_BY_PHASE = {
     ...dayRoutes,
     ...sosRoutes,
     ...progressRoutes,
+    ...settingsRoutes,
     ...accountRoutes,
   ],
 };

@@ -10,6 +10,7 @@ function createInitialState() {
     uses24HourClock: true,
     isDiskFull: false,
     canOpenStore: true,
+    keychainPasswordsByService: new Map(),
     mmkvFilesById: new Map(),
   };
 }

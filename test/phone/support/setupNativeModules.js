@@ -3,6 +3,9 @@ import { NativeModules } from 'react-native';
 import { deviceState } from './deviceState';
 
 jest.mock('react-native-mmkv', () => require('./mmkvMock'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 // The preset replaces AppState with a mock that never emits.
 jest.unmock('react-native/Libraries/AppState/AppState');
 
@@ -37,6 +40,20 @@ Object.assign(NativeModules, {
     ),
   },
   RNHapticFeedback: { trigger: jest.fn() },
+  RNKeychainManager: {
+    getGenericPasswordForOptions: jest.fn(async ({ service }) => {
+      const password = deviceState.keychainPasswordsByService.get(service);
+      return password === undefined ? false : { service, password };
+    }),
+    setGenericPasswordForOptions: jest.fn(async ({ service }, _, password) => {
+      deviceState.keychainPasswordsByService.set(service, password);
+      return { service };
+    }),
+    resetGenericPasswordForOptions: jest.fn(async ({ service }) => {
+      deviceState.keychainPasswordsByService.delete(service);
+      return true;
+    }),
+  },
   RNLocalize: {
     getCountry: () => deviceState.countryCode,
     getLocales: () => [{ languageCode: deviceState.languageCode }],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import { useParsedForm } from '../../../components/form/useParsedForm';
@@ -17,6 +18,7 @@ import SetupTitle from './SetupTitle';
 /** The frame of all 16 steps. */
 const SetupStep = ({ stepIndex, savedFields, parsers }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { actions } = useServices();
   const isLocked = useTapLock();
   const stepIds = listSetupStepIds(savedFields.mode);
@@ -57,12 +59,24 @@ const SetupStep = ({ stepIndex, savedFields, parsers }) => {
         />
       }
       footer={
-        <Button
-          label={t([`setup.${stepId}.next`, 'setup.next'])}
-          locked={isLocked}
-          onPress={goForward}
-          testID="setup-next"
-        />
+        <>
+          <Button
+            label={t([`setup.${stepId}.next`, 'setup.next'])}
+            locked={isLocked}
+            onPress={goForward}
+            testID="setup-next"
+          />
+          {stepId === 'welcome' && (
+            <Button
+              label={t('setup.haveRecords.open')}
+              variant="link"
+              size="small"
+              locked={isLocked}
+              onPress={() => navigation.navigate('HaveRecords')}
+              testID="have-records"
+            />
+          )}
+        </>
       }
     >
       {stepId !== 'welcome' && (

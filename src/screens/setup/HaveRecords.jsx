@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import SignInRow from '../account/SignInRow';
+
+const HaveRecords = () => {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('setup.haveRecords.title')}>
+      <AppText color="muted">{t('setup.haveRecords.body')}</AppText>
+      <RowGroup>
+        <SignInRow />
+      </RowGroup>
+    </Screen>
+  );
+};
+
+export default HaveRecords;
