@@ -4,7 +4,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
-const DEVELOPMENT_PATH = /^(dev|test|bench)\//;
+const EXCLUDED_PATH = /^(dev|test|bench|server)\//;
 
 const [sourceMapPath] = process.argv.slice(2);
 const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
@@ -16,7 +16,7 @@ assert.ok(
   `${sourceMapPath} does not list App.jsx`,
 );
 assert.deepEqual(
-  sourcePaths.filter(sourcePath => DEVELOPMENT_PATH.test(sourcePath)),
+  sourcePaths.filter(sourcePath => EXCLUDED_PATH.test(sourcePath)),
   [],
-  `${sourceMapPath} lists files from dev/, test/ or bench/`,
+  `${sourceMapPath} lists files from dev/, test/, bench/ or server/`,
 );

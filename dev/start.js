@@ -3,7 +3,9 @@ const { startDevelopmentPreview } = require('./preview/previewServer');
 const DEFAULT_PORT = 8090;
 
 async function startDevelopment() {
+  const { createDevRouter } = await import('./server/devBackend.js');
   const { url } = await startDevelopmentPreview({
+    routers: [await createDevRouter()],
     port: Number(process.env.PORT ?? DEFAULT_PORT),
   });
   console.log('Bundling. The first run takes about a minute.');

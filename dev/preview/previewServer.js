@@ -9,8 +9,9 @@ const {
   PROJECT_ROOT,
 } = require('./metroConfig');
 
-function createStaticApp() {
+function createPreviewApp(routers) {
   const app = express();
+  routers.forEach(router => app.use(router));
   app.use(express.static(path.join(__dirname, 'public')));
   app.use('/fonts', express.static(path.join(PROJECT_ROOT, 'assets/fonts')));
   return app;
@@ -23,10 +24,10 @@ async function listenOnLoopback(app, port) {
 }
 
 /** Serves a development bundle. Metro rebuilds changed files at each page load. */
-async function startDevelopmentPreview({ port }) {
+async function startDevelopmentPreview({ port, routers }) {
   const { middleware } =
     await Metro.createConnectMiddleware(createMetroConfig());
-  const app = createStaticApp();
+  const app = createPreviewApp(routers);
   app.get('/app.css', async (_request, response) =>
     response.type('css').send(await buildStylesheet()),
   );
@@ -43,6 +44,7 @@ async function startDevelopmentPreview({ port }) {
 async function startProductionPreview({
   entry = BROWSER_ENTRY,
   minify = false,
+  routers = [],
 } = {}) {
   const [bundle, stylesheet] = await Promise.all([
     Metro.runBuild(createMetroConfig(), {
@@ -54,7 +56,7 @@ async function startProductionPreview({
     buildStylesheet(),
   ]);
   const script = Buffer.from(bundle.code);
-  const app = createStaticApp();
+  const app = createPreviewApp(routers);
   app.get('/app.css', (_request, response) =>
     response.type('css').send(stylesheet),
   );

@@ -1,0 +1,3 @@
+export function expectError(response, status, code) {
+  expect(response).toMatchObject({ status, body: { error: { code } } });
+}
