@@ -1,4 +1,7 @@
-import { findLatestDays } from '../queries/history';
+import {
+  listRevocableAwards,
+  listSetupCountedDays,
+} from '../queries/milestones';
 import {
   canConfirmDay,
   createConfirmedDayRecord,
@@ -66,13 +69,13 @@ export function countPastDays({ store, clock }) {
   });
 }
 
-/** Days that the user has since confirmed one by one stay confirmed. */
+/** Also takes back the milestones that the count gave. Days that the user has since confirmed one by one stay confirmed. */
 export function uncountPastDays({ store }) {
-  const countedDays = findLatestDays(store, {
-    counter: 'setupCountedDayCount',
-    isMatch: digest => digest.countedAtSetup,
-  });
+  const countedDays = listSetupCountedDays(store);
   store.commit({
-    remove: countedDays.map(({ day }) => getDayRecordReference(day)),
+    remove: [
+      ...countedDays.map(({ day }) => getDayRecordReference(day)),
+      ...listRevocableAwards(store, countedDays),
+    ],
   });
 }
