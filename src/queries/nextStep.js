@@ -3,6 +3,9 @@ import { daySchema } from '../../protocol/fields';
 import { addDays, listDays } from '../rules/days';
 import { REVIEW_WINDOW_DAYS, selectNextStep } from '../rules/nextStep';
 import { getRecentRecords } from './days';
+import { hasPlusAt } from './entitlement';
+import { getNextMilestone } from './milestones';
+import { getDailyPractice } from './practices';
 import { getProfile, getSettings } from './profile';
 import { getGoalProgress } from './savings';
 import { getSkipSuggestions } from './skips';
@@ -21,6 +24,11 @@ export function getNextStep(store, now) {
     addDays(now.day, -REVIEW_WINDOW_DAYS),
     addDays(now.day, -1),
   );
+  const practice = getDailyPractice(
+    store,
+    now.day,
+    hasPlusAt(store, now.instant),
+  );
   const step = selectNextStep({
     now,
     plans: store.getRecords('plan'),
@@ -32,8 +40,8 @@ export function getNextStep(store, now) {
     settings: getSettings(store),
     prompts: store.getState(PROMPTS_STATE),
     goalProgress: getGoalProgress(store),
-    pendingPracticeId: null,
-    nextMilestone: null,
+    pendingPracticeId: practice.isDone ? null : practice.id,
+    nextMilestone: getNextMilestone(store),
   });
   if (step.id !== 'nextDrop') {
     return step;

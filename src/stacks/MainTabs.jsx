@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Insights from '../screens/insights/Insights';
 import Plan from '../screens/plan/Plan';
 import Savings from '../screens/savings/Savings';
 import Today from '../screens/today/Today';
@@ -15,6 +16,7 @@ const MainTabs = () => (
     <Tabs.Screen name="Today" component={Today} />
     <Tabs.Screen name="Plan" component={Plan} />
     <Tabs.Screen name="Savings" component={Savings} />
+    <Tabs.Screen name="Progress" component={Insights} />
   </Tabs.Navigator>
 );
 

@@ -1,3 +1,4 @@
+import i18n from '../../src/localization/i18n';
 import { getSkipSuggestions } from '../../src/queries/skips';
 import { findRunningGap } from '../../src/rules/pacing';
 import { createTriggerCue } from '../../src/rules/skips';
@@ -8,6 +9,8 @@ import { DAY_MS, MINUTE_MS } from '../support/timeUnits';
 
 // The first drop is 9 days away, so no earlier row matches.
 const SLOW_PLAN = { planDays: 180 };
+const GOAL = { name: 'Bike', target: '5000.00' };
+const completePractice = app => app.actions.completePractice('watchWave');
 const COFFEE_SKIP = { cue: createTriggerCue('coffee'), actionId: 'walk' };
 const createOffsetCount =
   offset =>
@@ -60,6 +63,20 @@ test.each([
   ['pacing', 'Sos', SLOW_PLAN, app => app.actions.logStick()],
   ['skipReminder', 'TodaySkips', {}, app => app.actions.saveSkip(COFFEE_SKIP)],
   ['noGoal', 'GoalForm', SLOW_PLAN, null],
+  ['practice', 'Practice', { ...SLOW_PLAN, goal: GOAL }, null],
+  ['steady', 'Plan', { ...SLOW_PLAN, goal: GOAL }, completePractice],
+  [
+    'steady',
+    'Milestones',
+    { mode: 'stopped', elapsedDays: 5, goal: GOAL },
+    completePractice,
+  ],
+  [
+    'steady',
+    'Savings',
+    { mode: 'stopped', elapsedDays: 90, goal: GOAL },
+    completePractice,
+  ],
 ])('the %s step opens %s', (id, routeName, history, performAction) => {
   const app = createTestApp({ history });
   performAction?.(app);
@@ -75,6 +92,21 @@ test.each([
   app.actions.logCraving();
   performAction(app);
   expect(readNextStep(app).id).not.toBe('craving');
+});
+
+test("the practice step has the practice's name as its title", () => {
+  const { values } = readNextStep(
+    createTestApp({ history: { ...SLOW_PLAN, goal: GOAL } }),
+  );
+  expect(i18n.t('nextStep.practice.title', values)).toBe('What do I need?');
+});
+
+test('five days at zero are two days from the 7-day badge', () => {
+  const app = createTestApp({
+    history: { mode: 'stopped', elapsedDays: 5, goal: GOAL },
+  });
+  completePractice(app);
+  expect(readNextStep(app).values).toEqual({ count: 2, target: 7 });
 });
 
 test('a hold ends the hard-week step, because it starts a new version', () => {

@@ -34,10 +34,7 @@ const listCeilings = (plans, days) => days.map(day => getCeiling(plans, day));
 test('random runs reach every row, and always exactly one', () => {
   const reachedIds = new Set();
   checkRandomRuns(({ app }) => reachedIds.add(readNextStep(app).id));
-  // The practice row has no screen to open.
-  expect(reachedIds).toEqual(
-    new Set(NEXT_STEP_IDS.filter(id => id !== 'practice')),
-  );
+  expect(reachedIds).toEqual(new Set(NEXT_STEP_IDS));
 });
 
 test('every step has a title, a line and a button', () => {

@@ -126,6 +126,7 @@ const OPERATIONS = {
         actionId: 'walk',
       }),
   },
+  completePractice: { apply: app => app.actions.completePractice('watchWave') },
   snooze: { apply: app => app.actions.snoozeStep(readNextStep(app).id) },
   saveGoal: {
     parameters: { target: integerBetween(1, 500) },

@@ -1,0 +1,80 @@
+import { Path } from 'react-native-svg';
+import { getDayAccessibilityLabel } from '../../../components/calendar/dayAppearance';
+import ChartFrame from '../../../components/charts/ChartFrame';
+import {
+  createBarsPath,
+  createOverMarksPath,
+  createStepPath,
+} from '../../../components/charts/staircaseGeometry';
+import { useServices } from '../../../context/ServicesContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { createColumnScale } from './columnScale';
+
+const HEIGHT = 124;
+
+/** Bars under the ceiling line. Its columns line up with a row of seven equal cells. */
+const UsageChart = ({ days, maxCount }) => {
+  const { formatter } = useServices();
+  const { colors } = useTheme();
+  const bars = days
+    .map((day, dayIndex) => ({ ...day, dayIndex }))
+    .filter(bar => bar.stickCount > 0);
+  const overBars = bars.filter(bar => bar.isOver);
+  const withinBars = bars.filter(bar => !bar.isOver);
+  // Only the leading days can precede setup and lack a ceiling.
+  const ceilings = days
+    .map(day => day.ceiling)
+    .filter(ceiling => ceiling !== null);
+  const firstPlanIndex = days.length - ceilings.length;
+
+  const renderChart = width => {
+    const scale = createColumnScale({
+      width,
+      topY: 12,
+      baselineY: HEIGHT - 2,
+      columnCount: days.length,
+      maxCount,
+    });
+    return (
+      <>
+        <Path d={`M0 ${scale.getY(0)}H${width}`} stroke={colors.line} />
+        <Path
+          d={createBarsPath(withinBars, scale)}
+          fill={colors.primary}
+          opacity={0.45}
+        />
+        <Path
+          d={createBarsPath(overBars, scale)}
+          fill={colors.warm}
+          opacity={0.55}
+        />
+        <Path d={createOverMarksPath(overBars, scale)} fill={colors.warm} />
+        {ceilings.length > 0 && (
+          <Path
+            d={createStepPath(ceilings, {
+              ...scale,
+              getX: index => scale.getX(firstPlanIndex + index),
+            })}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+        )}
+      </>
+    );
+  };
+
+  return (
+    <ChartFrame
+      label={days
+        .map(day => getDayAccessibilityLabel(day, formatter))
+        .join('. ')}
+      height={HEIGHT}
+      renderChart={renderChart}
+      testID="usage-chart"
+    />
+  );
+};
+
+export default UsageChart;

@@ -1,0 +1,22 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+
+const LOADING_STATE = { status: 'loading', products: [] };
+
+/** @returns `status` (`loading`, `ready` or `unreachable`), `products` and `loadProducts`, to try again. */
+export function useProducts() {
+  const { billing } = useServices();
+  const [state, setState] = useState(LOADING_STATE);
+
+  const loadProducts = useCallback(() => {
+    setState(LOADING_STATE);
+    billing.getProducts().then(
+      products => setState({ status: 'ready', products }),
+      () => setState({ status: 'unreachable', products: [] }),
+    );
+  }, [billing]);
+
+  useEffect(loadProducts, [loadProducts]);
+
+  return { ...state, loadProducts };
+}
