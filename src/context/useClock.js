@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { useServices } from './ServicesContext';
+import { useSubscription } from './UpdateTiming';
 import { useObservable } from './useObservable';
 
 /** The current moment. Re-renders each minute, on foreground and at each logged event. */
@@ -10,7 +10,7 @@ export function useNow() {
 /** The current day. Re-renders only when the day changes. */
 export function useToday() {
   const { observedNow } = useServices().clock;
-  return useSyncExternalStore(
+  return useSubscription(
     observedNow.subscribe,
     () => observedNow.getValue().day,
   );

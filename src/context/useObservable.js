@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
+import { useSubscription } from './UpdateTiming';
 
 export function useObservable(observable) {
-  return useSyncExternalStore(observable.subscribe, observable.getValue);
+  return useSubscription(observable.subscribe, observable.getValue);
 }

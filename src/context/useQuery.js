@@ -1,5 +1,6 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useServices } from './ServicesContext';
+import { useSubscription } from './UpdateTiming';
 
 /**
  * Returns `query(store, ...parameters)` and re-renders when a value that the query read changes.
@@ -13,5 +14,5 @@ export function useQuery(query, ...parameters) {
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the parameters are the dependencies
     [store, query, ...parameters],
   );
-  return useSyncExternalStore(store.subscribe, getSnapshot);
+  return useSubscription(store.subscribe, getSnapshot);
 }
