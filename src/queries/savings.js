@@ -2,7 +2,7 @@ import { getCurrentPlan, getSetupDay } from '../rules/ceiling';
 import { addDays, countDaysBetween, getEarlierDay } from '../rules/days';
 import {
   computeGoalProgress,
-  countSticksForAmount,
+  countSticksToGoal,
   findGoalDay,
 } from '../rules/goals';
 import { compareByCreation } from '../rules/ordering';
@@ -41,11 +41,12 @@ export function getSavings(store, today) {
 }
 
 export function getPlanProjection(store, today) {
-  return projectPlanSavings(
-    getCurrentPlan(store.getRecords('plan'), today),
-    getPricing(store, today),
+  return projectPlanSavings({
+    plan: getCurrentPlan(store.getRecords('plan'), today),
+    pricing: getPricing(store, today),
     today,
-  );
+    todayStickCount: store.getDayDigest(today).stickCount,
+  });
 }
 
 export function getDaySavings(
@@ -71,7 +72,7 @@ export function getGoalProjection(store, today) {
   ) {
     return null;
   }
-  const stickCount = countSticksForAmount(progress.remainingAmount, pricing);
+  const stickCount = countSticksToGoal(progress, pricing);
   const firstDay =
     store.getDayDigest(today).status === 'confirmed'
       ? addDays(today, 1)

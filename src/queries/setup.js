@@ -28,7 +28,7 @@ export function getSetupDraft(store, today, countryCode) {
   return draft
     ? {
         stepIndex: draft.stepIndex,
-        fields: moveSetupFieldsToDay(fields, draft.savedDay, today),
+        fields: moveSetupFieldsToDay({ ...draft, fields }, today),
       }
     : { stepIndex: 0, fields };
 }

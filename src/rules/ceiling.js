@@ -75,12 +75,20 @@ export function listNextDrops(plan, day, maxCount) {
   return drop ? [drop, ...listNextDrops(plan, drop.day, maxCount - 1)] : [];
 }
 
-function hasStickAfterPlanCreation(plan, digest) {
-  const hasTimedStick =
+function hasStickAfterPlanCreation(plans, plan, digest) {
+  if (
     digest.lastStickAt !== null &&
-    getInstant(digest.lastStickAt) > getInstant(plan.createdAt);
+    getInstant(digest.lastStickAt) > getInstant(plan.createdAt)
+  ) {
+    return true;
+  }
+  // A stick added by a correction has no time, so it is judged by the ceiling from before the change.
+  const ceilingBefore =
+    getCeiling(plans.slice(0, plans.indexOf(plan)), plan.startDate) ??
+    (plan.mode === 'gradual' ? plan.baselineDaily : Infinity);
   return (
-    hasTimedStick || digest.untimedStickCount > plan.priorUntimedStickCount
+    digest.untimedStickCount > plan.priorUntimedStickCount &&
+    digest.stickCount > ceilingBefore
   );
 }
 
@@ -90,5 +98,7 @@ export function isDayOver(plans, day, digest) {
   if (!plan || digest.stickCount <= getPlanCeiling(plan, day)) {
     return false;
   }
-  return day !== plan.startDate || hasStickAfterPlanCreation(plan, digest);
+  return (
+    day !== plan.startDate || hasStickAfterPlanCreation(plans, plan, digest)
+  );
 }

@@ -6,19 +6,20 @@ export function createCountAnswer(stickCount) {
   return { status: 'confirmed', stickCount };
 }
 
-/** A day with nothing logged has no answer until the user gives one. */
-export function getReviewAnswer({ day, stickCount }, answersByDay) {
-  return (
-    answersByDay[day] ?? (stickCount > 0 ? createCountAnswer(stickCount) : null)
-  );
+/** No day has an answer until the user gives one. @returns `{ day, status, stickCount? }` objects. */
+export function listReviewAnswers(overviews, answersByDay) {
+  return overviews
+    .filter(({ day }) => day in answersByDay)
+    .map(({ day }) => ({ day, ...answersByDay[day] }));
 }
 
-/** @returns `{ day, status, stickCount? }` for each answered day. */
-export function listReviewAnswers(overviews, answersByDay) {
-  return overviews.flatMap(overview => {
-    const answer = getReviewAnswer(overview, answersByDay);
-    return answer ? [{ day: overview.day, ...answer }] : [];
-  });
+export function createAnswersAsLogged(overviews) {
+  return Object.fromEntries(
+    overviews.map(({ day, stickCount }) => [
+      day,
+      createCountAnswer(stickCount),
+    ]),
+  );
 }
 
 /** The answer that was given to all of `overviews` at once, or null. */

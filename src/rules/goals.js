@@ -1,4 +1,5 @@
 import { getPlanCeiling } from './ceiling';
+import { getFractionDigits } from './currencies';
 import { addDays } from './days';
 import { Money, roundAmount } from './money';
 import { compareByCreation } from './ordering';
@@ -41,6 +42,9 @@ export function computeGoalProgress(goals, totals) {
   return {
     goal,
     savedAmount,
+    roundingRemainder: new Money(total).minus(
+      roundAmount(total, goal.currency),
+    ),
     // What earlier goals used beyond the total, after days were un-confirmed.
     shortfallAmount: Money.max(0, balance.negated()),
     surplusAmount: Money.max(0, balance.minus(goal.target)),
@@ -53,11 +57,20 @@ export function computeGoalProgress(goals, totals) {
   };
 }
 
-/** The number of avoided sticks that covers `amount`. */
-export function countSticksForAmount(amount, pricing) {
-  return new Money(amount)
+/** The fewest avoided sticks after which the rounded total reaches the goal. */
+export function countSticksToGoal(
+  { remainingAmount, roundingRemainder },
+  pricing,
+) {
+  const halfMinorUnit = new Money(0.5).dividedBy(
+    10 ** getFractionDigits(pricing.currency),
+  );
+  const amount = remainingAmount.minus(roundingRemainder).minus(halfMinorUnit);
+  // Dropping the last digits of a repeating decimal keeps an exact quotient from rounding up.
+  return amount
     .times(pricing.packSize)
     .dividedBy(pricing.packPrice)
+    .toDecimalPlaces(50)
     .ceil()
     .toNumber();
 }

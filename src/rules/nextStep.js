@@ -6,7 +6,7 @@ import {
   isDayOver,
 } from './ceiling';
 import { READY_ITEM_IDS } from './copingOptions';
-import { countDaysBetween } from './days';
+import { countDaysBetween, getLaterDay } from './days';
 import { findRunningGap } from './pacing';
 import { findMatchingSkip, sortSkips } from './skips';
 import { findOpenCraving } from './sos';
@@ -24,8 +24,11 @@ function createStep(routeName, values = {}, variant = undefined) {
   return { routeName, values, variant };
 }
 
-function listVersionDays({ pastDays, plan }, dayCount) {
-  return pastDays.slice(-dayCount).filter(({ day }) => day >= plan.startDate);
+// At zero, the days before quit day no longer say how the plan is going.
+function listVersionDays({ pastDays, plan, ceiling }, dayCount) {
+  const firstDay =
+    ceiling > 0 ? plan.startDate : getLaterDay(plan.startDate, plan.quitDate);
+  return pastDays.slice(-dayCount).filter(({ day }) => day >= firstDay);
 }
 
 function matchCraving({ recentRecords, now }) {

@@ -14,6 +14,25 @@ export function getPacingGapMinutes(wakingHours, ceiling) {
   return Math.floor(countWakingMinutes(wakingHours) / ceiling);
 }
 
+function isGapPastBedtime({ wakingHours, start, end, now }) {
+  const countMinutesTo = moment =>
+    (moment.instant - start.instant) / millisecondsInMinute;
+  const wakingMinutes = countWakingMinutes(wakingHours);
+  const minutesToBedtime = countMinutesForward(
+    start.minuteOfDay,
+    wakingHours.sleepMinute,
+  );
+  const startsAfterBedtime = minutesToBedtime > wakingMinutes;
+  if (startsAfterBedtime) {
+    return end.day > now.day;
+  }
+  const minutesToWaking = minutesToBedtime + minutesInDay - wakingMinutes;
+  return (
+    countMinutesTo(end) > minutesToBedtime &&
+    countMinutesTo(now) < minutesToWaking
+  );
+}
+
 /** @returns `{ gapMinutes, endMinute, isPastBedtime }` while the gap after the last stick runs, otherwise null. */
 export function findRunningGap({ wakingHours, ceiling, lastStickAt, now }) {
   if (ceiling === 0 || lastStickAt === null) {
@@ -32,17 +51,9 @@ export function findRunningGap({ wakingHours, ceiling, lastStickAt, now }) {
   if (now.instant < start.instant || now.instant >= end.instant) {
     return null;
   }
-  const minutesToBedtime = countMinutesForward(
-    start.minuteOfDay,
-    wakingHours.sleepMinute,
-  );
-  const startsInWakingHours =
-    minutesToBedtime <= countWakingMinutes(wakingHours);
   return {
     gapMinutes,
     endMinute: end.minuteOfDay,
-    isPastBedtime: startsInWakingHours
-      ? gapMinutes > minutesToBedtime
-      : end.day > now.day,
+    isPastBedtime: isGapPastBedtime({ wakingHours, start, end, now }),
   };
 }

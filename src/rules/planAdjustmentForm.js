@@ -1,13 +1,14 @@
 import { RANGES } from '../../protocol/limits';
 import { addDays, countDaysBetween } from './days';
 import { parseDailySticks } from './input/fieldParsers';
-import { parseInteger } from './input/parseInteger';
 import { parseOnlyIf } from './input/parseFields';
+import { parseInteger } from './input/parseInteger';
 import {
   getEffectiveMode,
   getOfferedStartCeiling,
   SUGGESTED_PLAN_DAYS,
 } from './planChanges';
+import { parseDaysSinceStop } from './setup/fields';
 
 const isGradual = fields => fields.mode === 'gradual';
 
@@ -18,6 +19,7 @@ export const ADJUSTMENT_PARSERS = {
     0,
   ),
   startCeiling: parseOnlyIf(isGradual, parseDailySticks, 0),
+  daysSinceStop: parseDaysSinceStop,
 };
 
 /** @param basis The result of `getAdjustmentBasis`. */
@@ -38,12 +40,18 @@ export function createAdjustmentFields(
     mode,
     planDays: String(planDays),
     startCeiling: String(getStartCeilingForDays(basis, planDays)),
+    daysSinceStop: String(Math.max(0, -daysToQuit)),
   };
 }
 
+/** The parsers give 0 for the day count that the mode does not use. */
 export function createAdjustmentRequest(
-  { mode, planDays, startCeiling },
+  { mode, planDays, daysSinceStop, startCeiling },
   today,
 ) {
-  return { mode, quitDate: addDays(today, planDays), startCeiling };
+  return {
+    mode,
+    quitDate: addDays(today, planDays - daysSinceStop),
+    startCeiling,
+  };
 }

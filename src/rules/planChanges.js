@@ -1,15 +1,24 @@
 import { RANGES } from '../../protocol/limits';
 import { getPlanCeiling } from './ceiling';
-import { addDays, countDaysBetween, getLaterDay, listDays } from './days';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDay,
+  getLaterDay,
+  listDays,
+} from './days';
 import { createGradualSchedule, createZeroSchedule } from './planVersions';
 
 export const SUGGESTED_PLAN_DAYS = 28;
 export const RESTART_AVERAGE_DAYS = 7;
 
-/** From its quit date on, a gradual plan behaves as `stopped`. */
+/** After its quit date, every plan behaves as `stopped`. */
 export function getEffectiveMode(plan, today) {
-  return plan.mode === 'gradual' && today >= plan.quitDate
-    ? 'stopped'
+  if (today > plan.quitDate) {
+    return 'stopped';
+  }
+  return plan.mode === 'gradual' && today === plan.quitDate
+    ? 'quit_now'
     : plan.mode;
 }
 
@@ -57,25 +66,32 @@ export function getOfferedStartCeiling({
 export function createAdjustedSchedule(
   plan,
   today,
-  { mode, quitDate, startCeiling },
+  { mode, quitDate = today, startCeiling = 0 },
 ) {
-  const ceiling = getPlanCeiling(plan, today);
-  const isSameMode = mode === getEffectiveMode(plan, today);
-  if (mode !== 'gradual') {
-    const stopDate =
-      ceiling === 0 && plan.quitDate < today ? plan.quitDate : today;
-    return isSameMode
-      ? null
-      : createZeroSchedule({ mode, startDate: today, quitDate: stopDate });
-  }
-  if (isSameMode && quitDate === plan.quitDate && startCeiling === ceiling) {
+  if (
+    mode === getEffectiveMode(plan, today) &&
+    quitDate === plan.quitDate &&
+    startCeiling === getPlanCeiling(plan, today)
+  ) {
     return null;
   }
-  return createGradualSchedule({
-    startDate: today,
-    quitDate,
-    baselineDaily: startCeiling,
-  });
+  return mode === 'gradual'
+    ? createGradualSchedule({
+        startDate: today,
+        quitDate,
+        baselineDaily: startCeiling,
+      })
+    : createZeroSchedule({
+        mode,
+        startDate: today,
+        quitDate: getEarlierDay(quitDate, today),
+      });
+}
+
+export function isHoldRunning(plan, today) {
+  return (
+    plan.heldLine !== null && getPlanCeiling(plan, today) === plan.baselineDaily
+  );
 }
 
 /** Keeps today's ceiling for `holdDayCount` more days and shifts every later step by as many. Null at a ceiling of zero. */

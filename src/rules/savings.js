@@ -40,13 +40,15 @@ export function computeDaySavings(pricings, day, stickCount) {
 }
 
 /** What keeping to `plan` adds up to from `today`: through quit day or, at zero, over 30 days. */
-export function projectPlanSavings(plan, pricing, today) {
+export function projectPlanSavings({ plan, pricing, today, todayStickCount }) {
+  const getStickCount = day =>
+    Math.max(getPlanCeiling(plan, day), day === today ? todayStickCount : 0);
   const isSteppingDown = getPlanCeiling(plan, today) > 0;
   const lastDay = isSteppingDown
     ? plan.quitDate
     : addDays(today, ZERO_PROJECTION_DAYS - 1);
   const avoidedCount = listDays(today, lastDay).reduce(
-    (sum, day) => sum + countAvoidedSticks(pricing, getPlanCeiling(plan, day)),
+    (sum, day) => sum + countAvoidedSticks(pricing, getStickCount(day)),
     0,
   );
   return {

@@ -48,7 +48,9 @@ export function summarizeDay(day, digest, { plans, pricings }) {
       ? { [pricing.id]: countAvoidedSticks(pricing, digest.stickCount) }
       : {},
     hasOverDay: isOver,
-    streakDayCount: Number(isConfirmed && !isOver && hasPlan),
+    streakDayCount: Number(
+      isConfirmed && !isOver && (hasPlan || digest.stickCount === 0),
+    ),
     firstConfirmedDay: isConfirmed ? day : null,
     lastConfirmedRun: isConfirmed
       ? { firstEpochDay: epochDay, lastEpochDay: epochDay }

@@ -112,3 +112,15 @@ test('a skip can be dropped from Plan', async ({ app, page }) => {
   await app.tapElement('skip-drop');
   await expect(app.getElement('skips')).toContainText('Pick one stick');
 });
+
+test('an untouched Adjust form saved after midnight keeps the quit date', async ({
+  app,
+}) => {
+  await app.openApp({ history: {} });
+  await app.tapElements('tab-plan', 'plan-adjust');
+  await app.resumeAt('2027-01-14T08:00:00+01:00');
+  await app.tapElement('plan-save');
+  await expect(app.getElement('plan-quit-date')).toHaveText(
+    'Zero on 12 February',
+  );
+});

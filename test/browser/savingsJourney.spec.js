@@ -124,3 +124,21 @@ test('removing the goal keeps the savings', async ({ app }) => {
   await expect(app.getElement('goal-create')).toBeVisible();
   await expect(app.getElement('savings-money')).toHaveText('€7.50');
 });
+
+test('removing a goal that was reached by mistake frees its amount', async ({
+  app,
+}) => {
+  await app.openApp({
+    history: {
+      elapsedDays: 2,
+      getStickCount: () => 5,
+      goal: { name: 'Book', target: '10.00' },
+    },
+    prepareData({ actions }) {
+      actions.completeGoal();
+      actions.saveGoal({ name: 'Dinner', target: '20.00', currency: 'EUR' });
+    },
+  });
+  await app.tapElements('tab-savings', 'reached-goal', 'goal-remove');
+  await expect(app.getElement('goal-percent')).toHaveText('75%');
+});

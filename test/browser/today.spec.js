@@ -1,3 +1,4 @@
+import { doubleTapElement } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { LONG_ABSENCE } from './support/samples';
 import { logSticks } from './support/setupFlow';
@@ -158,5 +159,42 @@ test('the review counts only the days that the user answers', async ({
   await app.tapElement('review-save');
   await expect(app.getElement('confirmation-effect')).toContainText(
     '€10.00 added',
+  );
+});
+
+test('"About" for all empty days starts at the usual count, which saves nothing', async ({
+  app,
+}) => {
+  await app.openApp({ history: { ...LONG_ABSENCE, planDays: 60 } });
+  await app.tapElements('next-step-action', 'review-all-count', 'review-save');
+  await expect(app.getElement('confirmation-effect')).toContainText(
+    '€0.00 added',
+  );
+});
+
+test('the review confirms all logged days at once', async ({ app }) => {
+  await app.openApp({
+    history: { ...FIVE_YESTERDAY, elapsedDays: 4, isConfirmed: () => false },
+  });
+  await app.tapElements('next-step-action', 'review-as-logged', 'review-save');
+  await expect(app.getElement('confirmation-effect')).toContainText(
+    '€30.00 added',
+  );
+});
+
+test('a double tap on "Not now" puts off one step', async ({ app }) => {
+  await app.openApp({ history: {} });
+  await doubleTapElement(app, 'next-step-snooze', 150);
+  await expect(app.getElement('next-step-title')).toHaveText(
+    'Pick something to save for',
+  );
+});
+
+test('a double tap on a closing button does not start SOS', async ({ app }) => {
+  await app.openApp({ history: {} });
+  await app.tapElements('tab-plan', 'plan-hold');
+  await doubleTapElement(app, 'hold-save', 150);
+  await expect(app.getElement('plan-quit-date')).toHaveText(
+    'Zero on 15 February',
   );
 });

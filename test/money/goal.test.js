@@ -1,8 +1,10 @@
+import fc from 'fast-check';
 import {
   getGoalProgress,
   getGoalProjection,
   listReachedGoals,
 } from '../../src/queries/savings';
+import { computeStickCost, roundAmount } from '../../src/rules/money';
 import { getRelativeDay } from '../support/readers';
 import { createTestApp } from '../support/testApp';
 
@@ -88,4 +90,43 @@ test('a goal in an earlier currency has no projection', () => {
   const app = createTestApp({ history: { goal: GOAL } });
   app.actions.changePricingFromToday({ currency: 'USD' });
   expect(readProjection(app)).toBeNull();
+});
+
+test('the sticks to go are the fewest that reach the goal', () => {
+  const cents = fc
+    .integer({ min: 1, max: 2000 })
+    .map(value => (value / 100).toFixed(2));
+  fc.assert(
+    fc.property(
+      cents,
+      cents,
+      fc.integer({ min: 1, max: 50 }),
+      (packPrice, target, packSize) => {
+        const app = createTestApp({
+          history: {
+            elapsedDays: 1,
+            baselineDaily: 1,
+            packPrice,
+            packSize,
+            getStickCount: () => 0,
+            goal: { ...GOAL, target },
+          },
+        });
+        fc.pre(!getGoalProgress(app.store).isReached);
+        const isReachedAfter = count =>
+          Number(
+            roundAmount(
+              computeStickCost(1 + count, { packPrice, packSize }),
+              'EUR',
+            ),
+          ) >= Number(target);
+        const { stickCount } = readProjection(app);
+        expect([
+          isReachedAfter(stickCount - 1),
+          isReachedAfter(stickCount),
+        ]).toEqual([false, true]);
+      },
+    ),
+    { numRuns: 300 },
+  );
 });

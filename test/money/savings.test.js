@@ -195,12 +195,10 @@ describe('confirming', () => {
 });
 
 describe('day review', () => {
-  test('leaves a day with nothing logged unanswered', () => {
+  test('answers no day on behalf of the user', () => {
     const app = createAppWithDays([4, 0], { isConfirmed: () => false });
     const { overviews } = getDayReview(app.store, getRelativeDay(app));
-    expect(listReviewAnswers(overviews, {})).toEqual([
-      { day: '2027-01-11', status: 'confirmed', stickCount: 4 },
-    ]);
+    expect(listReviewAnswers(overviews, {})).toEqual([]);
   });
 
   test('does not count a skipped day as open', () => {
@@ -219,4 +217,13 @@ describe('day review', () => {
     );
     expect([overviews.length, earlierDayCount]).toEqual([90, 10]);
   });
+});
+
+test('the projection counts the sticks already used today', () => {
+  const app = createTestApp({
+    history: { mode: 'quit_now', getStickCount: () => 6 },
+  });
+  expect(
+    getPlanProjection(app.store, getRelativeDay(app)).amount.toFixed(2),
+  ).toBe('297.00');
 });

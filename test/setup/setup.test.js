@@ -133,6 +133,13 @@ describe('a draft', () => {
     ).toBe('12');
   });
 
+  test('keeps its quit date when it is resumed days later', () => {
+    app.actions.saveSetupDraft({ stepIndex: 8, fields: SETUP_FIELDS });
+    expect(
+      getSetupDraft(app.store, getRelativeDay(app, 2), 'IE').fields.planDays,
+    ).toBe('26');
+  });
+
   test('resumes at the first step whose answer is invalid', () => {
     const fields = { ...SETUP_FIELDS, packPrice: '' };
     expect(

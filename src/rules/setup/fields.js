@@ -12,6 +12,7 @@ import {
 import { parseOnlyIf } from '../input/parseFields';
 import { parseInteger } from '../input/parseInteger';
 import { SUGGESTED_PLAN_DAYS } from '../planChanges';
+import { listSetupStepIds } from './steps';
 
 /** Ten years, with up to three leap days. */
 export const DAYS_SINCE_STOP_RANGE = { min: 0, max: 3653 };
@@ -47,21 +48,33 @@ export function createDefaultSetupFields(countryCode) {
   };
 }
 
-/** For a draft saved on an earlier day: the stop date stays, and "sticks so far today" starts again. */
-export function moveSetupFieldsToDay(fields, savedDay, today) {
-  if (savedDay === today) {
+export const parseDaysSinceStop = parseOnlyIf(
+  fields => fields.mode === 'stopped',
+  text => parseInteger(text, DAYS_SINCE_STOP_RANGE),
+  0,
+);
+
+function shiftDayCount(text, dayCount) {
+  const { value } = parseInteger(text, DAYS_SINCE_STOP_RANGE);
+  return value === undefined ? text : String(value + dayCount);
+}
+
+/** The fields of a draft that was saved on an earlier day: a picked date stays, and "sticks so far today" starts again. */
+export function moveSetupFieldsToDay({ fields, stepIndex, savedDay }, today) {
+  const elapsedDays = countDaysBetween(savedDay, today);
+  if (elapsedDays === 0) {
     return fields;
   }
-  const { value: daysSinceStop } = parseInteger(
-    fields.daysSinceStop,
-    DAYS_SINCE_STOP_RANGE,
-  );
+  const passedStepIds = listSetupStepIds(fields.mode).slice(0, stepIndex);
   return {
     ...fields,
     sticksToday: '0',
-    daysSinceStop: daysSinceStop
-      ? String(daysSinceStop + countDaysBetween(savedDay, today))
-      : fields.daysSinceStop,
+    ...(passedStepIds.includes('quitDate') && {
+      planDays: shiftDayCount(fields.planDays, -elapsedDays),
+    }),
+    ...(passedStepIds.includes('stopDate') && {
+      daysSinceStop: shiftDayCount(fields.daysSinceStop, elapsedDays),
+    }),
   };
 }
 
@@ -81,11 +94,7 @@ export function createSetupParsers(parseMoney) {
       text => parseInteger(text, RANGES.setupPlanDays),
       0,
     ),
-    daysSinceStop: parseOnlyIf(
-      fields => fields.mode === 'stopped',
-      text => parseInteger(text, DAYS_SINCE_STOP_RANGE),
-      0,
-    ),
+    daysSinceStop: parseDaysSinceStop,
     goalName: parseOnlyIf(hasGoal, goalParsers.goalName, null),
     goalTarget: parseOnlyIf(hasGoal, goalParsers.goalTarget, null),
     reason: parseReason,

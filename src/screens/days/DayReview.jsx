@@ -11,7 +11,7 @@ import { useQuery } from '../../context/useQuery';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { getDayReview } from '../../queries/dayReview';
 import {
-  getReviewAnswer,
+  createAnswersAsLogged,
   getSharedAnswer,
   listReviewAnswers,
 } from '../../rules/dayReview';
@@ -27,6 +27,9 @@ const DayReview = ({ navigation }) => {
   const [savedDays, setSavedDays] = useState(null);
   const { dialog } = useDiscardGuard(Object.keys(answersByDay).length > 0);
   const answers = listReviewAnswers(overviews, answersByDay);
+  const loggedDays = overviews.filter(
+    ({ day, stickCount }) => stickCount > 0 && !(day in answersByDay),
+  );
   const emptyDays = overviews.filter(overview => overview.stickCount === 0);
 
   const setAnswer = (targets, answer) =>
@@ -58,10 +61,26 @@ const DayReview = ({ navigation }) => {
       <AppText color="muted" className="px-4 pb-3">
         {t('days.review.intro')}
       </AppText>
+      {overviews.some(overview => overview.stickCount > 0) && (
+        <Button
+          label={t('days.review.asLogged', { count: loggedDays.length })}
+          variant="secondary"
+          size="small"
+          className="mx-4 mb-3"
+          disabled={loggedDays.length === 0}
+          onPress={() =>
+            setAnswersByDay({
+              ...answersByDay,
+              ...createAnswersAsLogged(loggedDays),
+            })
+          }
+          testID="review-as-logged"
+        />
+      )}
       {emptyDays.length > 1 && (
         <ReviewCard
           title={t('days.review.allEmpty', { count: emptyDays.length })}
-          overview={emptyDays[0]}
+          overview={{ ...emptyDays[0], ceiling: null }}
           answer={getSharedAnswer(emptyDays, answersByDay)}
           onAnswer={answer => setAnswer(emptyDays, answer)}
           isHighlighted
@@ -75,7 +94,7 @@ const DayReview = ({ navigation }) => {
     <ReviewCard
       title={formatter.formatDayFrom(item.day, today, 'weekdayDayMonth')}
       overview={item}
-      answer={getReviewAnswer(item, answersByDay)}
+      answer={answersByDay[item.day]}
       onAnswer={answer => setAnswer([item], answer)}
       testID={`review-${item.day}`}
     />

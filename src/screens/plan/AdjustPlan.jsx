@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../protocol/limits';
 import { PLAN_MODES } from '../../../protocol/records';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import IntegerField from '../../components/form/IntegerField';
 import RelativeDayField from '../../components/form/RelativeDayField';
@@ -21,7 +22,8 @@ import {
   createAdjustmentRequest,
   getStartCeilingForDays,
 } from '../../rules/planAdjustmentForm';
-import { createAdjustedSchedule } from '../../rules/planChanges';
+import { createAdjustedSchedule, isHoldRunning } from '../../rules/planChanges';
+import { DAYS_SINCE_STOP_RANGE } from '../../rules/setup/fields';
 import SchedulePreview from './components/SchedulePreview';
 
 /** Keeps the starting ceiling at `offeredCeiling` until the user enters another number. */
@@ -38,14 +40,13 @@ function useOfferedCeiling({ getValues, setValue }, offeredCeiling) {
   }, [offeredCeiling, getValues, setValue]);
 }
 
-const AdjustPlan = ({ route }) => {
+const AdjustPlanForm = ({ today, initialMode }) => {
   const { t } = useTranslation();
   const { actions } = useServices();
-  const today = useToday();
   const basis = useQuery(getAdjustmentBasis, today);
   const [showsCalendar, setShowsCalendar] = useState(false);
   const form = useParsedForm({
-    defaultValues: createAdjustmentFields(basis, route.params?.mode),
+    defaultValues: createAdjustmentFields(basis, initialMode),
     parsers: ADJUSTMENT_PARSERS,
   });
   const { values, isValid } = parseFields(form.watch(), ADJUSTMENT_PARSERS);
@@ -87,6 +88,9 @@ const AdjustPlan = ({ route }) => {
         testID="mode"
       />
       <SchedulePreview plan={basis.plan} schedule={schedule} today={today} />
+      {schedule && isHoldRunning(basis.plan, today) && (
+        <Banner message={t('plan.adjust.endsHold')} testID="ends-hold" />
+      )}
       {values.mode === 'gradual' && (
         <>
           <RelativeDayField
@@ -118,10 +122,32 @@ const AdjustPlan = ({ route }) => {
           />
         </>
       )}
+      {values.mode === 'stopped' && (
+        <RelativeDayField
+          control={form.control}
+          name="daysSinceStop"
+          label={t('plan.adjust.daysSinceStop')}
+          range={DAYS_SINCE_STOP_RANGE}
+          direction={-1}
+          testID="field-days-since-stop"
+        />
+      )}
       <AppText variant="small" color="muted">
         {t('plan.pastUnchanged')}
       </AppText>
     </Screen>
+  );
+};
+
+// The fields count days from today, so a new day starts a new form.
+const AdjustPlan = ({ route }) => {
+  const today = useToday();
+  return (
+    <AdjustPlanForm
+      key={today}
+      today={today}
+      initialMode={route.params?.mode}
+    />
   );
 };
 

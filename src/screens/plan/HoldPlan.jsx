@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../protocol/limits';
 import AppText from '../../components/AppText';
@@ -21,6 +21,13 @@ const HoldPlan = ({ navigation }) => {
   const today = useToday();
   const { plan, ceiling } = useQuery(getPlanStatus, today);
   const [dayCount, setDayCount] = useState(DEFAULT_HOLD_DAYS);
+
+  // Quit day can arrive while this screen is open.
+  useEffect(() => {
+    if (ceiling === 0) {
+      navigation.goBack();
+    }
+  }, [ceiling, navigation]);
 
   const saveHold = () => {
     if (actions.holdPlan(dayCount).ok) {

@@ -12,6 +12,7 @@ const SchedulePreview = ({ plan, schedule, today }) => {
   const { formatter } = useServices();
   const shown = schedule ?? plan;
   const drop = findNextDrop(shown, today);
+  const hasStaircase = drop !== null || getPlanCeiling(plan, today) > 0;
   const summary = drop
     ? t('plan.preview.summary', {
         ceiling: getPlanCeiling(shown, today),
@@ -19,13 +20,15 @@ const SchedulePreview = ({ plan, schedule, today }) => {
         when: formatter.formatRelativeDay(drop.day, today),
         day: formatter.formatDayFrom(shown.quitDate, today),
       })
-    : t('plan.preview.atZero');
+    : t('plan.preview.atZero', {
+        day: formatter.formatDayFrom(shown.quitDate, today),
+      });
   return (
     <Card className="gap-1">
       <AppText weight="bold" testID="plan-preview">
         {summary}
       </AppText>
-      {(drop !== null || getPlanCeiling(plan, today) > 0) && (
+      {hasStaircase && (
         <StaircaseChart
           days={listPreviewDays(shown, today, schedule && plan)}
           quitDate={shown.quitDate}
@@ -33,9 +36,11 @@ const SchedulePreview = ({ plan, schedule, today }) => {
           height={150}
         />
       )}
-      <AppText variant="small" color="muted">
-        {t(schedule ? 'plan.preview.legend' : 'plan.preview.unchanged')}
-      </AppText>
+      {(hasStaircase || !schedule) && (
+        <AppText variant="small" color="muted">
+          {t(schedule ? 'plan.preview.legend' : 'plan.preview.unchanged')}
+        </AppText>
+      )}
     </Card>
   );
 };

@@ -1,4 +1,5 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -12,6 +13,7 @@ import { getDay } from '../../../rules/timestamps';
 
 const ReachedGoals = ({ today }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatter } = useServices();
   const goals = useQuery(listReachedGoals);
   if (goals.length === 0) {
@@ -30,6 +32,8 @@ const ReachedGoals = ({ today }) => {
           key={goal.id}
           icon={faCircleCheck}
           label={goal.name}
+          onPress={() => navigation.navigate('ReachedGoal', { goal })}
+          testID="reached-goal"
           value={formatter.formatMoney(goal.target, goal.currency)}
           description={formatter.formatDayFrom(getDay(goal.achievedAt), today)}
         />

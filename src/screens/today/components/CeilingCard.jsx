@@ -1,17 +1,17 @@
-import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import { stepsDownIcon } from '../../../constants/icons';
 import { useServices } from '../../../context/ServicesContext';
+import { UpdateTiming } from '../../../context/UpdateTiming';
 import { useNow } from '../../../context/useClock';
 import { useQuery } from '../../../context/useQuery';
 import { getDayOverview } from '../../../queries/days';
 import { getLastStickAt } from '../../../queries/today';
 import { getElapsedTime } from '../../../rules/timestamps';
-import CardFootnote from './CardFootnote';
 import CountRing from './CountRing';
+import OverMessage from './OverMessage';
 
 function getStandingKey({ stickCount, isOver }, ceiling) {
   if (stickCount > ceiling) {
@@ -20,7 +20,7 @@ function getStandingKey({ stickCount, isOver }, ceiling) {
   return stickCount === ceiling ? 'today.standing.at' : 'today.standing.under';
 }
 
-const TimeSinceLastStick = () => {
+const TimeSinceLastStick = memo(() => {
   const { t } = useTranslation();
   const now = useNow();
   const lastStickAt = useQuery(getLastStickAt, now.day);
@@ -29,17 +29,29 @@ const TimeSinceLastStick = () => {
   }
   const { hours, minutes } = getElapsedTime(lastStickAt, now);
   return (
-    <AppText color="muted">
+    <AppText variant="small" color="muted">
       {hours > 0
         ? t('today.lastStick.hours', { hours, minutes })
         : t('today.lastStick.minutes', { count: minutes })}
     </AppText>
   );
-};
+});
+
+const NextDrop = memo(({ drop, today }) => {
+  const { t } = useTranslation();
+  const { formatter } = useServices();
+  return (
+    <AppText variant="small" weight="medium" color="primary" testID="next-drop">
+      {t('today.nextDrop', {
+        count: drop.ceiling,
+        when: formatter.formatRelativeDay(drop.day, today),
+      })}
+    </AppText>
+  );
+});
 
 const CeilingCard = ({ today, status: { ceiling, nextDrop } }) => {
   const { t } = useTranslation();
-  const { formatter } = useServices();
   const overview = useQuery(getDayOverview, today);
   const { stickCount, isOver } = overview;
   return (
@@ -56,33 +68,21 @@ const CeilingCard = ({ today, status: { ceiling, nextDrop } }) => {
           <AppText variant="small" color="muted">
             {t('today.ceiling')}
           </AppText>
-          <AppText variant="title" className="pb-1" testID="today-ceiling">
+          <AppText variant="title" testID="today-ceiling">
             {t('common.sticks', { count: ceiling })}
           </AppText>
-          <AppText color="muted" testID="today-standing">
+          <AppText className="pb-1" testID="today-standing">
             {t(getStandingKey(overview, ceiling), {
               difference: Math.abs(ceiling - stickCount),
             })}
           </AppText>
-          <TimeSinceLastStick />
+          <UpdateTiming isDeferred>
+            <TimeSinceLastStick />
+          </UpdateTiming>
+          <NextDrop drop={nextDrop} today={today} />
         </View>
       </View>
-      {isOver && (
-        <CardFootnote
-          icon={faHeart}
-          color="warm"
-          text={t('today.overMessage')}
-          testID="over-message"
-        />
-      )}
-      <CardFootnote
-        icon={stepsDownIcon}
-        text={t('today.nextDrop', {
-          count: nextDrop.ceiling,
-          when: formatter.formatRelativeDay(nextDrop.day, today),
-        })}
-        testID="next-drop"
-      />
+      {isOver && <OverMessage />}
     </Card>
   );
 };

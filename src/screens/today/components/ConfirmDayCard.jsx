@@ -102,13 +102,15 @@ const EmptyDay = ({ day, dayName, onOpen }) => {
           onPress={onOpen}
           testID={`confirm-${dayName}`}
         />
-        <Button
-          label={t('days.skip')}
-          variant="link"
-          size="small"
-          onPress={() => actions.skipDay(day)}
-          testID={`skip-${dayName}`}
-        />
+        {dayName === 'yesterday' && (
+          <Button
+            label={t('days.skip')}
+            variant="link"
+            size="small"
+            onPress={() => actions.skipDay(day)}
+            testID="skip-yesterday"
+          />
+        )}
       </View>
     </>
   );

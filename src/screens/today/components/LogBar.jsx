@@ -7,7 +7,8 @@ import Button from '../../../components/Button';
 import { useServices } from '../../../context/ServicesContext';
 import UndoBar from './UndoBar';
 
-const LogBar = () => {
+/** At zero the emphasis moves to the craving button, so that nothing invites a stick. */
+const LogBar = ({ isSteppingDown = true }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { actions } = useServices();
@@ -20,7 +21,7 @@ const LogBar = () => {
         <Button
           label={t('today.logCraving')}
           icon={faWind}
-          variant="secondary"
+          variant={isSteppingDown ? 'secondary' : 'neutral'}
           className="shrink grow"
           onPress={() => actions.logCraving()}
           onLongPress={() => openTriggerPicker('cravingLog')}
@@ -29,7 +30,7 @@ const LogBar = () => {
         <Button
           label={t('today.logStick')}
           icon={faPlus}
-          variant="neutral"
+          variant={isSteppingDown ? 'neutral' : 'secondary'}
           className="shrink grow"
           onPress={() => actions.logStick()}
           onLongPress={() => openTriggerPicker('stickLog')}

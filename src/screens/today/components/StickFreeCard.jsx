@@ -1,5 +1,4 @@
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
-import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -10,8 +9,8 @@ import Stat from '../../../components/Stat';
 import { useQuery } from '../../../context/useQuery';
 import { getDayOverview } from '../../../queries/days';
 import { getStreaks } from '../../../queries/plan';
-import CardFootnote from './CardFootnote';
 import CountRing from './CountRing';
+import OverMessage from './OverMessage';
 
 /** Today's card at a ceiling of zero. It leads with the total of stick-free days, which a slip does not lower. */
 const StickFreeCard = ({ today }) => {
@@ -56,14 +55,7 @@ const StickFreeCard = ({ today }) => {
           testID="today-count"
         />
       </SplitRow>
-      {isOver && (
-        <CardFootnote
-          icon={faHeart}
-          color="warm"
-          text={t('today.overMessage', { context: 'atZero' })}
-          testID="over-message"
-        />
-      )}
+      {isOver && <OverMessage context="atZero" />}
     </Card>
   );
 };

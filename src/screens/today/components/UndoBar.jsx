@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import TapShield from '../../../components/TapShield';
 import Touchable from '../../../components/Touchable';
 import { useServices } from '../../../context/ServicesContext';
 import { useNow } from '../../../context/useClock';
@@ -23,7 +24,7 @@ const UndoBar = () => {
   const { actions, undoableEntry } = useServices();
   const entry = useObservable(undoableEntry);
   const now = useNow();
-  const [expiredEntry, setExpiredEntry] = useState(null);
+  const [closedEntry, setClosedEntry] = useState(null);
   const message = entry && t(`today.undo.${entry.kind}`);
 
   useEffect(() => {
@@ -31,14 +32,21 @@ const UndoBar = () => {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(message);
-    const timeoutId = setTimeout(() => setExpiredEntry(entry), UNDO_WINDOW_MS);
+    const timeoutId = setTimeout(() => setClosedEntry(entry), UNDO_WINDOW_MS);
     return () => clearTimeout(timeoutId);
   }, [entry, message]);
 
   // Timers stop in the background, so the clock is checked too.
-  if (!entry || entry === expiredEntry || !canUndoEntry(entry, now)) {
-    return null;
+  if (!entry || entry === closedEntry || !canUndoEntry(entry, now)) {
+    return closedEntry && <TapShield key={closedEntry.id} className="h-12" />;
   }
+
+  const undoEntry = () => {
+    if (actions.undoLastLog().ok) {
+      setClosedEntry(entry);
+    }
+  };
+
   return (
     <View
       className="flex-row items-center rounded-field bg-text pl-4 pr-1.5"
@@ -61,7 +69,7 @@ const UndoBar = () => {
       />
       <BarButton
         label={t('today.undo.button')}
-        onPress={() => actions.undoLastLog()}
+        onPress={undoEntry}
         testID="undo"
       />
     </View>
