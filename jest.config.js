@@ -27,7 +27,13 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/**/*.test.js'],
-      testPathIgnorePatterns: ['<rootDir>/test/phone/'],
+      testPathIgnorePatterns: ['<rootDir>/test/(phone|dev)/'],
+    },
+    // Separate because it bundles the app with Metro.
+    {
+      ...sharedOptions,
+      displayName: 'dev',
+      testMatch: ['<rootDir>/test/dev/*.test.js'],
     },
     { ...sharedOptions, ...require('./test/phone/jestProject') },
   ],

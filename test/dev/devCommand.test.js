@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { createAddress, createApiCaller } from './support/apiCaller';
-import { spawnScript } from './support/serverProcess';
-import { createTestDatabase } from './support/testDatabase';
+import { createAddress, createApiCaller } from '../server/support/apiCaller';
+import { spawnScript } from '../server/support/serverProcess';
+import { createTestDatabase } from '../server/support/testDatabase';
 
 // Covers bundling with a cold Metro cache.
 jest.setTimeout(300_000);
