@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 
-const OUTCOME_KEY = 'billingOutcome';
+export const OUTCOME_KEY = 'billingOutcome';
 const PURCHASE_KEY = 'billingPurchase';
 const PRODUCTS = [
   { id: 'quarterly', priceText: '€7.99', monthCount: 3 },

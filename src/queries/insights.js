@@ -28,10 +28,13 @@ export function getWeeklyInsight(store, today) {
       : addDays(today, -1);
   const listDigests = weekEnd =>
     listWeekDays(weekEnd).map(day => store.getDayDigest(day));
-  return compareWeeks(
-    listDigests(lastDay),
-    listDigests(addDays(lastDay, -daysInWeek)),
-  );
+  return {
+    lastDay,
+    ...compareWeeks(
+      listDigests(lastDay),
+      listDigests(addDays(lastDay, -daysInWeek)),
+    ),
+  };
 }
 
 export function getWeekPatterns(store, today) {

@@ -1,3 +1,5 @@
+import { DEV_STORE_PREFIX } from '../../dev/browser/localKeyValueStore';
+import { OUTCOME_KEY } from '../../dev/standIns/localBilling';
 import { expect, test } from './support/fixtures';
 import { setBillingOutcome } from './support/progressFlow';
 
@@ -20,6 +22,22 @@ test('"Try again" loads the prices once the store is reachable', async ({
     /€19.99/,
     /€39.99/,
   ]);
+});
+
+test('after 8 days offline, "Try again" brings back a purchase instead of offering it', async ({
+  app,
+}) => {
+  await app.tapElements('open-paywall', 'paywall-buy');
+  await setBillingOutcome(app, 'Fail');
+  await app.resumeAt('2027-01-21T12:00:00+01:00');
+  await expect(app.getElement('paywall-retry')).toBeVisible();
+  // The dev command would also check the entitlement.
+  await app.page.evaluate(
+    key => localStorage.removeItem(key),
+    DEV_STORE_PREFIX + OUTCOME_KEY,
+  );
+  await app.tapElement('paywall-retry');
+  await expect(app.getElement('current-purchase')).toContainText('Quarterly');
 });
 
 for (const outcomeLabel of ['Cancel purchases', 'Fail']) {

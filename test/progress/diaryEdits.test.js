@@ -4,6 +4,7 @@ import {
 } from '../../src/rules/diaryForm';
 import { filterByKind } from '../../src/rules/entries';
 import { parseFields } from '../../src/rules/input/parseFields';
+import { createFaultyKeyValueStore } from '../support/faultyKeyValueStore';
 import { readAllRecords, readDay, readSavedAmount } from '../support/readers';
 import { createTestApp } from '../support/testApp';
 import { HOUR_MS, MINUTE_MS } from '../support/timeUnits';
@@ -34,6 +35,7 @@ beforeEach(() => {
   app = createTestApp({
     time: '2027-01-13T12:00:30+01:00',
     history: { mode: 'stopped', elapsedDays: 2 },
+    keyValueStore: createFaultyKeyValueStore(),
   });
 });
 
@@ -122,6 +124,17 @@ describe('editing a stick', () => {
     app = app.relaunchApp();
     expect(readStickTimes()).toEqual([`${days.at(-1)}T11:59:00.000+01:00`]);
   });
+
+  test.each([0, 1, 2, 3, 4])(
+    'a move whose writes stop after %i leaves exactly one entry',
+    writeCount => {
+      app.keyValueStore.rejectWritesAfter(writeCount);
+      submitForm(stick, { day: YESTERDAY });
+      app.keyValueStore.rejectWritesAfter(Infinity);
+      app = app.relaunchApp();
+      expect(readDay(app).stickCount + readDay(app, -1).stickCount).toBe(1);
+    },
+  );
 
   test('deleting it after a move gives back the savings', () => {
     submitForm(stick, { day: YESTERDAY });

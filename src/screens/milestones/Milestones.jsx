@@ -31,9 +31,15 @@ const Milestones = () => {
           })}
         </AppText>
       </Card>
-      <View className="flex-row flex-wrap gap-3">
+      {/* Two tiles share a row until large text makes one wider than half of it. */}
+      <View className="-m-1.5 flex-row flex-wrap">
         {milestones.map(milestone => (
-          <MilestoneTile key={milestone.id} milestone={milestone} />
+          <View
+            key={milestone.id}
+            className="min-w-[49.9%] max-w-full grow p-1.5"
+          >
+            <MilestoneTile milestone={milestone} />
+          </View>
         ))}
       </View>
     </Screen>

@@ -1,5 +1,4 @@
 import { faFaceSmile } from '@fortawesome/free-solid-svg-icons/faFaceSmile';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faWind } from '@fortawesome/free-solid-svg-icons/faWind';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -12,9 +11,10 @@ import { getDiaryEntry } from '../../../queries/diary';
 import { getTriggers } from '../../../queries/triggers';
 import { getMinuteOfDay } from '../../../rules/timestamps';
 import { getTriggerLabel } from '../../../utils/triggerLabel';
+import { stickIcon } from '../stickIcon';
 
 const ICONS_BY_KIND = {
-  stickLog: faPlus,
+  stickLog: stickIcon,
   cravingLog: faWind,
   checkIn: faFaceSmile,
 };

@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import NewTriggerForm from '../../../components/choices/NewTriggerForm';
 import TriggerChips from '../../../components/choices/TriggerChips';
 import RatingField from '../../../components/form/RatingField';
 
@@ -22,7 +21,6 @@ const LogFields = ({ control, hasIntensity }) => {
           triggerField.onChange(id === triggerField.value ? null : id)
         }
       />
-      <NewTriggerForm onAdd={triggerField.onChange} />
       {hasIntensity && (
         <RatingField
           control={control}

@@ -42,7 +42,7 @@ const AveragesThreshold = ({ checkInCount }) => {
       </AppText>
       <ProgressBar percent={(100 * checkInCount) / minCount} label={label} />
       <AppText variant="small" color="muted">
-        {t('insights.checkIns.neededBody', { minCount })}
+        {t('insights.checkIns.neededBody')}
       </AppText>
     </View>
   );

@@ -12,6 +12,8 @@ const HEIGHT = 152;
 const BASELINE_Y = 112;
 // The distance of each bar from the center of its column, in columns.
 const BAR_OFFSET = 0.19;
+// Keeps a single log from filling the chart.
+const MIN_SCALE_COUNT = 4;
 
 const LabeledBar = ({ scale, columnIndex, count, ...pathProps }) => (
   <>
@@ -39,6 +41,7 @@ const TimeOfDayChart = ({ timeBlocks }) => {
   const { formatter } = useServices();
   const { colors } = useTheme();
   const maxCount = Math.max(
+    MIN_SCALE_COUNT,
     ...timeBlocks.flatMap(block => [block.stickCount, block.cravingCount]),
   );
   const describeBlock = ({ id, stickCount, cravingCount }) =>
@@ -71,7 +74,7 @@ const TimeOfDayChart = ({ timeBlocks }) => {
               scale={scale}
               columnIndex={index + BAR_OFFSET}
               count={cravingCount}
-              fill={colors.card}
+              fill={colors.soft}
               stroke={colors.muted}
               strokeWidth={1.5}
             />

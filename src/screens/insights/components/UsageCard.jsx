@@ -33,22 +33,20 @@ const UsageDay = ({ overview, isToday }) => {
   );
 };
 
-function getCaptionKey(days, maxCount) {
-  if (days.every(day => day.knownCount === null)) {
-    return 'insights.usage.empty';
-  }
-  return maxCount > 0 ? 'insights.usage.legend' : 'insights.usage.zeroLegend';
-}
-
 const UsageCard = ({ days, today }) => {
   const { t } = useTranslation();
   const maxCount = Math.max(
     ...days.flatMap(day => [day.stickCount, day.ceiling ?? 0]),
   );
+  const hasData = days.some(day => day.knownCount !== null);
+  const legendKey =
+    maxCount > 0 ? 'insights.usage.legend' : 'insights.usage.zeroLegend';
   return (
     <Card title={t('insights.usage.title')} className="gap-2">
       <View>
-        {maxCount > 0 && <UsageChart days={days} maxCount={maxCount} />}
+        {hasData && maxCount > 0 && (
+          <UsageChart days={days} maxCount={maxCount} />
+        )}
         <View className="flex-row">
           {days.map(overview => (
             <UsageDay
@@ -60,7 +58,7 @@ const UsageCard = ({ days, today }) => {
         </View>
       </View>
       <AppText variant="small" color="muted">
-        {t(getCaptionKey(days, maxCount))}
+        {t(hasData ? legendKey : 'insights.usage.empty')}
       </AppText>
     </Card>
   );

@@ -9,13 +9,20 @@ import { getWeeklyInsight } from '../../../queries/insights';
 const WeeklyInsightCard = ({ today }) => {
   const { t } = useTranslation();
   const { formatter } = useServices();
-  const { trend, current, previous } = useQuery(getWeeklyInsight, today);
+  const { lastDay, trend, current, previous } = useQuery(
+    getWeeklyInsight,
+    today,
+  );
   const formatAverage = ({ average }) =>
     average === null
       ? null
       : formatter.formatNumber(average, Number.isInteger(average) ? 0 : 1);
   const values = {
-    count: current.average,
+    lastDay: t(
+      lastDay === today ? 'insights.weekly.today' : 'insights.weekly.yesterday',
+    ),
+    // The plural of a title follows its sticks, or its days if there were no sticks.
+    count: current.average || current.dayCount,
     average: formatAverage(current),
     previousAverage: formatAverage(previous),
     days: t('common.days', { count: current.dayCount }),

@@ -20,7 +20,6 @@ function useCaption({ counter, earnedDay, remainingCount, percent }) {
     : t(`milestones.remaining.${counter}`, { count: remainingCount });
 }
 
-/** Two tiles share a row until large text makes one of them wider than half of it. */
 const MilestoneTile = ({ milestone }) => {
   const { t } = useTranslation();
   const caption = useCaption(milestone);
@@ -28,7 +27,7 @@ const MilestoneTile = ({ milestone }) => {
   return (
     <View
       accessible
-      className="min-w-[47%] max-w-full grow items-center rounded-card bg-card px-1 py-4"
+      className="grow items-center rounded-card bg-card px-1 py-4"
       testID={`milestone-${id}`}
     >
       <MilestoneBadge milestone={milestone} />
