@@ -1,14 +1,14 @@
 import { hasPlusAt } from '../queries/entitlement';
 import { canOpenPractice, findPractice } from '../rules/practices';
 
-/** Has no effect if the practice is locked. */
+/** @returns false, with nothing recorded, if the practice is locked. */
 export function completePractice(
   { store, clock, createId, haptics },
   practiceId,
 ) {
   const { day, instant, timestamp } = clock.createEventMoment();
   if (!canOpenPractice(findPractice(practiceId), hasPlusAt(store, instant))) {
-    return;
+    return false;
   }
   store.commit({
     save: [
@@ -22,4 +22,5 @@ export function completePractice(
     ],
   });
   haptics.playSuccess();
+  return true;
 }

@@ -32,7 +32,9 @@ const Practice = ({ route }) => {
     <Button
       label={t('practices.finish')}
       locked={isTapLocked}
-      onPress={() => setIsFinished(actions.completePractice(practiceId).ok)}
+      onPress={() =>
+        setIsFinished(actions.completePractice(practiceId).value ?? false)
+      }
       testID="practice-finish"
     />
   );
