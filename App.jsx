@@ -3,23 +3,39 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { ServicesProvider } from './src/context/ServicesContext';
+import { ServicesProvider, useServices } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import './src/localization/i18n';
+import { createStartupGate } from './src/stacks/createStartupGate';
+import ErrorBoundary from './src/stacks/ErrorBoundary';
 import RootStack from './src/stacks/RootStack';
 
-const App = ({ services }) => {
-  useEffect(() => services.startServices(), [services]);
-
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ServicesProvider services={services}>
-        <ThemeProvider>
-          <RootStack />
-        </ThemeProvider>
-      </ServicesProvider>
-    </SafeAreaProvider>
-  );
+// Services start inside the error boundary, so that it also catches a listener that throws at start.
+const RunningApp = () => {
+  const { startServices } = useServices();
+  useEffect(() => startServices(), [startServices]);
+  return <RootStack />;
 };
+
+const App = ({ services }) => (
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <ServicesProvider services={services}>
+      <ThemeProvider>
+        <ErrorBoundary>
+          <RunningApp />
+        </ErrorBoundary>
+      </ThemeProvider>
+    </ServicesProvider>
+  </SafeAreaProvider>
+);
+
+/**
+ * The root component of every entry point.
+ * @param options.openServices Creates the adapters and returns `createServices(adapters)`. It may throw.
+ * @param options.splashScreen The splash screen adapter, which is needed even then.
+ */
+export function createRootComponent(options) {
+  return createStartupGate(App, options);
+}
 
 export default App;

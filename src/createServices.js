@@ -4,6 +4,8 @@ import { startMilestoneListener } from './actions/listeners/milestones';
 import { createClock } from './services/clock';
 import { createFormatter } from './services/formatter';
 import { createNotices } from './services/notices';
+import { createReminders } from './services/reminders';
+import { removeStaleData } from './services/removeStaleData';
 import { openStore } from './storage/store';
 import { createSync } from './sync/createSync';
 import { createObservable } from './utils/emitter';
@@ -29,7 +31,12 @@ export function createServices(adapters) {
     undoableEntry: createObservable(null),
   };
 
-  const context = { ...coreServices, sync: createSync(coreServices) };
+  const context = {
+    ...coreServices,
+    reminders: createReminders(coreServices),
+    sync: createSync(coreServices),
+  };
+  removeStaleData(context);
 
   /** Starts timers and listeners. @returns A function that stops them. */
   function startServices() {
@@ -38,6 +45,7 @@ export function createServices(adapters) {
       adapters.lifecycle.subscribeToForeground(clock.refreshNow),
       startMilestoneListener(context),
       startEntitlementListener(context),
+      context.reminders.start(),
       context.sync.start(),
     ];
     return () => stopFunctions.forEach(stop => stop());

@@ -1,8 +1,11 @@
 import { v4 as createUuid } from 'uuid';
+import { version } from '../../package.json';
 import { lifecycle } from '../../src/device/lifecycle';
 import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
 import { createLocalBilling } from '../standIns/localBilling';
 import { createLocalKeychain } from '../standIns/localKeychain';
+import { createLocalNotifications } from '../standIns/localNotifications';
+import { createBrowserFiles } from './browserFiles';
 import { createBrowserNetwork } from './browserNetwork';
 import {
   APP_STORE_PREFIX,
@@ -30,6 +33,8 @@ function readBrowserLocale() {
   };
 }
 
+export const splashScreen = { hide() {} };
+
 export function createBrowserAdapters() {
   const devStore = createLocalKeyValueStore(DEV_STORE_PREFIX);
   const timeSource = createAdjustableTimeSource(browserTimeSource, devStore);
@@ -39,11 +44,14 @@ export function createBrowserAdapters() {
     timeSource,
     billing: createLocalBilling({ devStore, timeSource }),
     network: createBrowserNetwork(),
+    notifications: createLocalNotifications(devStore),
+    files: createBrowserFiles(),
+    appVersion: version,
     locale: readBrowserLocale(),
     createId: () => createUuid(),
     lifecycle,
     haptics: { playTap() {}, playSuccess() {} },
-    splashScreen: { hide() {} },
+    splashScreen,
     appearance: { setTheme() {} },
   };
 }

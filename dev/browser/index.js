@@ -1,15 +1,23 @@
 import { createRoot } from 'react-dom/client';
-import App from '../../App';
+import { createRootComponent } from '../../App';
 import { createServices } from '../../src/createServices';
 import { createDevCommandGroups } from '../devCommands';
-import { createBrowserAdapters } from './browserAdapters';
+import { createBrowserAdapters, splashScreen } from './browserAdapters';
 import DevControls from './DevControls';
+import { createReminderCommandGroup } from './reminderCommands';
 
-const adapters = createBrowserAdapters();
-const services = createServices(adapters);
-const commandGroups = createDevCommandGroups({ services, ...adapters });
+function openServices() {
+  const adapters = createBrowserAdapters();
+  const services = createServices(adapters);
+  const commandGroups = [
+    ...createDevCommandGroups({ services, ...adapters }),
+    createReminderCommandGroup(services),
+  ];
+  createRoot(document.getElementById('dev-controls')).render(
+    <DevControls clock={services.clock} commandGroups={commandGroups} />,
+  );
+  return services;
+}
 
-createRoot(document.getElementById('app')).render(<App services={services} />);
-createRoot(document.getElementById('dev-controls')).render(
-  <DevControls clock={services.clock} commandGroups={commandGroups} />,
-);
+const Root = createRootComponent({ openServices, splashScreen });
+createRoot(document.getElementById('app')).render(<Root />);

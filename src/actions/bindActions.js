@@ -2,7 +2,9 @@ import { StoreWriteError } from '../storage/errors';
 import * as accountActions from './account';
 import * as billingActions from './billing';
 import * as dayActions from './days';
+import * as deleteActions from './deleteLocalData';
 import * as diaryActions from './diary';
+import * as exportActions from './exportRecords';
 import * as goalActions from './goals';
 import * as logActions from './logs';
 import * as planActions from './plan';
@@ -10,9 +12,11 @@ import * as practiceActions from './practices';
 import * as pricingActions from './pricing';
 import * as profileActions from './profile';
 import * as promptActions from './prompts';
+import * as restoreActions from './restore';
 import * as setupActions from './setup';
 import * as skipActions from './skips';
 import * as sosActions from './sos';
+import * as stopDateActions from './stopDate';
 import * as triggerActions from './triggers';
 
 // Every export of these modules is an action: a function of `(context, ...parameters)`.
@@ -20,7 +24,9 @@ const ACTIONS = {
   ...accountActions,
   ...billingActions,
   ...dayActions,
+  ...deleteActions,
   ...diaryActions,
+  ...exportActions,
   ...goalActions,
   ...logActions,
   ...planActions,
@@ -28,9 +34,11 @@ const ACTIONS = {
   ...pricingActions,
   ...profileActions,
   ...promptActions,
+  ...restoreActions,
   ...setupActions,
   ...skipActions,
   ...sosActions,
+  ...stopDateActions,
   ...triggerActions,
 };
 

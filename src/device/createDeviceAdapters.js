@@ -1,11 +1,14 @@
+import { getVersion } from 'react-native-device-info';
 import { appearance } from './appearance';
 import { createId } from './createId';
+import { files } from './files';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
 import { createKeyValueStore } from './keyValueStore';
 import { lifecycle } from './lifecycle';
 import { readLocale } from './locale';
 import { createNetwork } from './network';
+import { notifications } from './notifications';
 import { splashScreen } from './splashScreen';
 import { timeSource } from './timeSource';
 
@@ -23,6 +26,9 @@ export function createDeviceAdapters() {
     lifecycle,
     appearance,
     network: createNetwork(),
+    notifications,
+    files,
+    appVersion: getVersion(),
     haptics,
     splashScreen,
   };

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createMoment } from '../rules/timestamps';
 import { createObservable } from '../utils/emitter';
 
@@ -17,6 +17,22 @@ export function createClock({ getInstant, getTimeZone }) {
       ...createMoment(instant, tzOffset(timeZone, new Date(instant))),
       timeZone,
     };
+  }
+
+  /** A wall-clock time that a clock change skips moves forward. One that it repeats is the first of the two. */
+  function getInstantAt(day, minuteOfDay) {
+    const timeZone = getTimeZone();
+    const getOffsetMs = instant =>
+      tzOffset(timeZone, new Date(instant)) * millisecondsInMinute;
+    const wallClock = Date.parse(day) + minuteOfDay * millisecondsInMinute;
+    const candidates = [-millisecondsInDay, millisecondsInDay].map(
+      shiftMs => wallClock - getOffsetMs(wallClock + shiftMs),
+    );
+    return (
+      candidates.find(
+        instant => instant + getOffsetMs(instant) === wallClock,
+      ) ?? candidates[0]
+    );
   }
 
   function getNow() {
@@ -57,6 +73,7 @@ export function createClock({ getInstant, getTimeZone }) {
 
   return {
     getInstant,
+    getInstantAt,
     getNow,
     getMomentAt,
     createEventMoment,

@@ -1,10 +1,12 @@
 import { createRandom } from '../../dev/samples/random';
 import { writeHistory } from '../../dev/samples/writeHistory';
 import { createLocalKeychain } from '../../dev/standIns/localKeychain';
+import { createLocalNotifications } from '../../dev/standIns/localNotifications';
 import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
 import { createServices } from '../../src/createServices';
 import { createEmitter } from '../../src/utils/emitter';
 import { DEFAULT_TIME, DEFAULT_TIME_ZONE } from './defaults';
+import { createMemoryFiles } from './memoryFiles';
 import { createOfflineNetwork } from './offlineNetwork';
 
 const DEFAULT_LOCALE = {
@@ -27,6 +29,8 @@ export function createTestApp({
   timeZone = DEFAULT_TIME_ZONE,
   keyValueStore = createMemoryKeyValueStore(),
   keychain = createLocalKeychain(createMemoryKeyValueStore()),
+  notifications = createLocalNotifications(createMemoryKeyValueStore()),
+  files = createMemoryFiles(),
   history,
   adapters,
 } = {}) {
@@ -35,6 +39,8 @@ export function createTestApp({
   const services = createServices({
     keyValueStore,
     keychain,
+    notifications,
+    files,
     timeSource: {
       getInstant: () => device.instant,
       getTimeZone: () => device.timeZone,
@@ -73,6 +79,8 @@ export function createTestApp({
         timeZone: device.timeZone,
         keyValueStore,
         keychain,
+        notifications,
+        files,
         adapters,
       }),
   };

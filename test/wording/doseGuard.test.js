@@ -1,5 +1,6 @@
 import en from '../../src/localization/en';
 import { STORED_KINDS } from '../../src/storage/localKinds';
+import { CSV_COLUMNS } from '../../src/storage/transfer/csvRows';
 import { findDoseViolations, listStrings } from './doseGuard';
 
 // The sentences that explain the rule.
@@ -23,6 +24,20 @@ test('no record kind or field names a dose', () => {
   ]);
   expect(names.filter(name => findDoseViolations(name).length > 0)).toEqual([]);
 });
+
+test('no export column names a dose', () => {
+  expect(CSV_COLUMNS.flatMap(findDoseViolations)).toEqual([]);
+});
+
+test.each(listStrings(en.reminders.notifications))(
+  'the notification text %s is neutral and has no placeholder',
+  (_, text) => {
+    expect(findDoseViolations(text)).toEqual([]);
+    expect(text).not.toMatch(
+      /\d|\{\{|stick|tobacco|heat|crav|quit|stop|ceiling|sav(e|ing)|goal|reason/i,
+    );
+  },
+);
 
 test.each([
   ['You avoided 12mg today', 'dose'],

@@ -1,26 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { useQuery } from '../../context/useQuery';
-import { getTriggers } from '../../queries/triggers';
-import { parseTriggerLabel } from '../../rules/triggers';
-import { getTriggerLabel } from '../../utils/triggerLabel';
 import Button from '../Button';
 import FormField from '../form/FormField';
-import { useParsedForm } from '../form/useParsedForm';
+import { useTriggerLabelForm } from '../form/useTriggerLabelForm';
 
 /** Calls `onAdd` with the id of the new trigger, or of the existing one with the same label. */
 const NewTriggerForm = ({ onAdd }) => {
   const { t } = useTranslation();
   const { actions } = useServices();
-  const triggers = useQuery(getTriggers);
-  const labeledTriggers = triggers.map(trigger => ({
-    ...trigger,
-    label: getTriggerLabel(triggers, trigger.id),
-  }));
-  const form = useParsedForm({
-    defaultValues: { trigger: '' },
-    parsers: { trigger: text => parseTriggerLabel(text, labeledTriggers) },
-  });
+  const form = useTriggerLabelForm();
 
   const submitTrigger = form.handleSubmit(({ trigger }) => {
     const triggerId =

@@ -1,6 +1,7 @@
 import account from './account.json';
 import common from './common.json';
 import coping from './coping.json';
+import data from './data.json';
 import days from './days.json';
 import diary from './diary.json';
 import errors from './errors.json';
@@ -14,6 +15,8 @@ import plan from './plan.json';
 import practices from './practices.json';
 import pricing from './pricing.json';
 import quitDay from './quitDay.json';
+import recovery from './recovery.json';
+import reminders from './reminders.json';
 import savings from './savings.json';
 import settings from './settings.json';
 import setup from './setup.json';
@@ -28,6 +31,7 @@ export default {
   account,
   common,
   coping,
+  data,
   days,
   diary,
   errors,
@@ -41,6 +45,8 @@ export default {
   practices,
   pricing,
   quitDay,
+  recovery,
+  reminders,
   savings,
   settings,
   setup,

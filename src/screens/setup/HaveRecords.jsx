@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
+import RestoreFileRow from '../../components/RestoreFileRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SignInRow from '../account/SignInRow';
@@ -10,6 +11,7 @@ const HaveRecords = () => {
     <Screen title={t('setup.haveRecords.title')}>
       <AppText color="muted">{t('setup.haveRecords.body')}</AppText>
       <RowGroup>
+        <RestoreFileRow />
         <SignInRow />
       </RowGroup>
     </Screen>

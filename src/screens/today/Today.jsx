@@ -13,6 +13,7 @@ import LogBar from './components/LogBar';
 import NextStep from './components/NextStep';
 import StickFreeCard from './components/StickFreeCard';
 import WeekStrip from './components/WeekStrip';
+import { usePressedReminder } from './usePressedReminder';
 import { useResumeSos } from './useResumeSos';
 
 function getTitleKey({ isSteppingDown, daysToQuit }) {
@@ -29,6 +30,7 @@ const Today = ({ navigation }) => {
   const today = useToday();
   const status = useQuery(getPlanStatus, today);
   useResumeSos();
+  usePressedReminder();
   return (
     <TabScreen
       subtitle={formatter.formatDay(today, 'weekdayDayMonth')}

@@ -11,6 +11,11 @@ function createInitialState() {
     isDiskFull: false,
     canOpenStore: true,
     keychainPasswordsByService: new Map(),
+    // Notifee's `AuthorizationStatus.AUTHORIZED`.
+    authorizationStatus: 1,
+    triggersById: new Map(),
+    filesByPath: new Map(),
+    pickedUri: null,
     mmkvFilesById: new Map(),
   };
 }

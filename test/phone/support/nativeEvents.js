@@ -13,3 +13,11 @@ export function setAppState(appState) {
 export function pressDevMenuItem(title) {
   emitNativeEvent('didPressMenuItem', { title });
 }
+
+/** @param type A Notifee `EventType`. */
+export function emitNotificationEvent(type, notification) {
+  emitNativeEvent('app.notifee.notification-event', {
+    type,
+    detail: { notification },
+  });
+}

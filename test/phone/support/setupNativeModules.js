@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import { deviceState } from './deviceState';
+import { fileSystemModule, withFileUrls } from './fileSystemMock';
+import { notifeeModule } from './notifeeMock';
 
 jest.mock('react-native-mmkv', () => require('./mmkvMock'));
 jest.mock('@react-native-community/netinfo', () =>
@@ -11,6 +13,8 @@ jest.unmock('react-native/Libraries/AppState/AppState');
 
 // Without this, react-native-get-random-values assumes a remote debugger and uses Math.random.
 global.nativeCallSyncHook = jest.fn();
+
+global.fetch = withFileUrls(global.fetch);
 
 // The libraries' own JavaScript runs on top of these.
 Object.assign(NativeModules, {
@@ -25,6 +29,8 @@ Object.assign(NativeModules, {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
   },
+  NotifeeApiModule: notifeeModule,
+  ReactNativeFs: fileSystemModule,
   RNBootSplash: { hide: jest.fn(async () => true) },
   RNCSafeAreaContext: {
     getConstants: () => ({
@@ -33,6 +39,11 @@ Object.assign(NativeModules, {
         insets: { top: 47, right: 0, bottom: 34, left: 0 },
       },
     }),
+  },
+  RNDeviceInfo: {
+    appVersion: '1.2.3',
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
   },
   RNGetRandomValues: {
     getRandomBase64: jest.fn(byteLength =>
@@ -63,5 +74,9 @@ Object.assign(NativeModules, {
     }),
     getTimeZone: () => deviceState.timeZone,
     uses24HourClock: () => deviceState.uses24HourClock,
+  },
+  RNShare: {
+    getConstants: () => ({}),
+    open: jest.fn(async () => ({ success: true, message: '' })),
   },
 });

@@ -1,27 +1,16 @@
 import ActionChips from '../../../components/choices/ActionChips';
 import CueChips from '../../../components/choices/CueChips';
-import NewTriggerForm from '../../../components/choices/NewTriggerForm';
+import MainTriggerFields from '../../../components/choices/MainTriggerFields';
 import ReadyChecklist from '../../../components/choices/ReadyChecklist';
 import SlipMoveOptions from '../../../components/choices/SlipMoveOptions';
-import TriggerChips from '../../../components/choices/TriggerChips';
 import SkipSentenceCard from '../../../components/SkipSentenceCard';
 import { useQuery } from '../../../context/useQuery';
 import { getTriggers } from '../../../queries/triggers';
 import { isSameCue, suggestSkipCues } from '../../../rules/skips';
-import { toggleItem } from '../../../utils/toggleItem';
 
-export const TriggersStep = ({ bindField }) => {
-  const { value, onChange } = bindField('mainTriggerIds');
-  return (
-    <>
-      <TriggerChips
-        selectedIds={value}
-        onPress={id => onChange(toggleItem(value, id))}
-      />
-      <NewTriggerForm onAdd={id => onChange([...new Set([...value, id])])} />
-    </>
-  );
-};
+export const TriggersStep = ({ bindField }) => (
+  <MainTriggerFields {...bindField('mainTriggerIds')} />
+);
 
 export const FavoriteActionStep = ({ bindField }) => (
   <ActionChips {...bindField('favoriteActionId')} />

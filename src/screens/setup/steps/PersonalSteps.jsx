@@ -1,6 +1,6 @@
 import ReasonField from '../../../components/form/ReasonField';
 import WakingHoursFields from '../../../components/form/WakingHoursFields';
-import ReminderCard from '../../../components/ReminderCard';
+import ReminderCards from '../../../components/ReminderCards';
 
 export const ReasonStep = ({ form }) => <ReasonField control={form.control} />;
 
@@ -9,16 +9,5 @@ export const WakingHoursStep = ({ form }) => (
 );
 
 export const RemindersStep = ({ form, answers }) => (
-  <>
-    <ReminderCard
-      reminderId="morning"
-      settings={answers}
-      onChange={form.setValue}
-    />
-    <ReminderCard
-      reminderId="evening"
-      settings={answers}
-      onChange={form.setValue}
-    />
-  </>
+  <ReminderCards settings={answers} onChange={form.setValue} />
 );

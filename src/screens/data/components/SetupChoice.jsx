@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import OptionRow from '../../../components/OptionRow';
+import { useServices } from '../../../context/ServicesContext';
+
+const SIDES = ['file', 'phone'];
+
+/** @param conflict The result of `getSetupConflict`. */
+const SetupChoice = ({ conflict, today, value, onChange }) => {
+  const { t } = useTranslation();
+  const { formatter } = useServices();
+  return (
+    <>
+      <AppText variant="heading" role="heading" className="pt-3">
+        {t('data.restore.conflict.title')}
+      </AppText>
+      {SIDES.map(side => (
+        <OptionRow
+          key={side}
+          label={t(`data.restore.conflict.${side}`)}
+          description={t('data.restore.conflict.plan', {
+            setupDay: formatter.formatDayFrom(conflict[side].setupDay, today),
+            quitDay: formatter.formatDayFrom(conflict[side].quitDate, today),
+          })}
+          selected={side === value}
+          onPress={() => onChange(side)}
+          testID={`restore-keep-${side}`}
+        />
+      ))}
+      <AppText variant="small" color="muted">
+        {t(`data.restore.conflict.${value}Effect`)}
+      </AppText>
+    </>
+  );
+};
+
+export default SetupChoice;

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/Screen';
+import { useToday } from '../../context/useClock';
+import { useQuery } from '../../context/useQuery';
+import { getPlanStatus } from '../../queries/plan';
+import SkipsCard from '../plan/components/SkipsCard';
+
+const Skips = () => {
+  const { t } = useTranslation();
+  const { isSteppingDown } = useQuery(getPlanStatus, useToday());
+  return (
+    <Screen title={t('settings.skips')}>
+      <SkipsCard isSteppingDown={isSteppingDown} />
+    </Screen>
+  );
+};
+
+export default Skips;

@@ -1,0 +1,81 @@
+import { faBullseye } from '@fortawesome/free-solid-svg-icons/faBullseye';
+import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faCoins } from '@fortawesome/free-solid-svg-icons/faCoins';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import { stepsDownIcon } from '../../../constants/icons';
+import { useServices } from '../../../context/ServicesContext';
+import { useToday } from '../../../context/useClock';
+import { useQuery } from '../../../context/useQuery';
+import { getPlanStatus } from '../../../queries/plan';
+import { getProfile } from '../../../queries/profile';
+import { getGoalProgress, getPricing } from '../../../queries/savings';
+import { getStopDate } from '../../../queries/stopDate';
+import Section from './Section';
+
+const PlanSection = () => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { formatter } = useServices();
+  const today = useToday();
+  const status = useQuery(getPlanStatus, today);
+  const stopDate = useQuery(getStopDate, today);
+  const pricing = useQuery(getPricing, today);
+  const goal = useQuery(getGoalProgress)?.goal;
+  const profile = useQuery(getProfile);
+  return (
+    <Section title={t('settings.planSection')}>
+      <RowGroup>
+        <ListRow
+          icon={stepsDownIcon}
+          label={t('settings.plan')}
+          description={t(`common.modes.${status.mode}`)}
+          onPress={() => navigate('AdjustPlan')}
+          testID="settings-plan"
+        />
+        {stopDate && (
+          <ListRow
+            icon={faCalendarDay}
+            label={t('settings.stopDate.title')}
+            description={formatter.formatDayFrom(stopDate.day, today)}
+            onPress={() => navigate('StopDateForm')}
+            testID="settings-stop-date"
+          />
+        )}
+        <ListRow
+          icon={faCoins}
+          label={t('settings.prices')}
+          description={t('settings.pricesDescription', {
+            baselineDaily: pricing.baselineDaily,
+            packSize: pricing.packSize,
+            price: formatter.formatMoney(pricing.packPrice, pricing.currency),
+          })}
+          onPress={() => navigate('Prices')}
+          testID="settings-prices"
+        />
+        <ListRow
+          icon={faBullseye}
+          label={t('settings.goal')}
+          description={goal?.name ?? t('settings.notSet')}
+          onPress={() => navigate('GoalForm')}
+          testID="settings-goal"
+        />
+        <ListRow
+          icon={faClock}
+          label={t('settings.wakingHours.title')}
+          description={t('settings.wakingHours.range', {
+            wakeTime: formatter.formatTime(profile.wakeMinute),
+            sleepTime: formatter.formatTime(profile.sleepMinute),
+          })}
+          onPress={() => navigate('WakingHoursForm')}
+          testID="settings-waking-hours"
+        />
+      </RowGroup>
+    </Section>
+  );
+};
+
+export default PlanSection;

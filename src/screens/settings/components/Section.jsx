@@ -1,0 +1,12 @@
+import AppText from '../../../components/AppText';
+
+const Section = ({ title, children }) => (
+  <>
+    <AppText variant="heading" role="heading" className="pt-3">
+      {title}
+    </AppText>
+    {children}
+  </>
+);
+
+export default Section;
