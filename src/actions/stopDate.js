@@ -1,4 +1,7 @@
-import { listSetupCountedDays } from '../queries/stopDate';
+import {
+  listRevocableAwards,
+  listSetupCountedDays,
+} from '../queries/milestones';
 import { createPastDayRecords } from '../rules/setup/records';
 
 /** Corrects the stop date given in setup. No ceiling changes, so there is no new plan version. */
@@ -21,10 +24,12 @@ export function correctStopDate({ store, clock }, quitDate) {
           clock.getNow(),
         )
       : [];
+  const removedDays = countedDays.filter(({ day }) => day < quitDate);
   store.commit({
     save: [...correctedPlans, ...addedDayRecords],
-    remove: countedDays
-      .filter(day => day < quitDate)
-      .map(day => ({ kind: 'dayRecord', id: day, day })),
+    remove: [
+      ...removedDays.map(({ day }) => ({ kind: 'dayRecord', id: day, day })),
+      ...listRevocableAwards(store, removedDays),
+    ],
   });
 }

@@ -28,8 +28,15 @@ const ExportCard = ({ title }) => {
   };
 
   return (
-    <Card title={title}>
-      <AppText color="muted">{t('data.export.body')}</AppText>
+    <Card>
+      <View>
+        <AppText weight="bold" role="heading">
+          {title}
+        </AppText>
+        <AppText variant="small" color="muted">
+          {t('data.export.body')}
+        </AppText>
+      </View>
       <View className="flex-row flex-wrap gap-2">
         {FORMATS.map(format => (
           <Button

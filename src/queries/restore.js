@@ -1,4 +1,4 @@
-import { isTombstone } from '../../protocol/merge';
+import { compareVersions, isTombstone } from '../../protocol/merge';
 import { getCurrentPlan, getSetupDay, sortPlans } from '../rules/ceiling';
 import {
   hasSetupConflict,
@@ -6,7 +6,7 @@ import {
   keepPhoneSetup,
 } from '../rules/setupConflict';
 import { findLatestDays } from './history';
-import { listSetupCountedDays } from './stopDate';
+import { listSetupCountedDays } from './milestones';
 
 function createBackupReader({ recordsByKind, recordsByDay }) {
   const omitTombstones = (records = []) =>
@@ -32,7 +32,16 @@ function hasOwnConfirmedDay(store, backup) {
     isMatch: digest => digest.status === 'confirmed' && !digest.countedAtSetup,
     limit: 1,
   });
-  return matches.some(({ day }) => !backup.recordsByDay.has(day));
+  return matches.some(({ day }) => {
+    const dayRecord = store.findRecord({ kind: 'dayRecord', id: day, day });
+    // An interrupted restore has already stored days of the backup.
+    return (
+      dayRecord !== null &&
+      !backup.recordsByDay
+        .get(day)
+        ?.some(record => compareVersions(record, dayRecord) === 0)
+    );
+  });
 }
 
 /** @returns `{ file, phone, suggestedSide }` if the user has to pick a setup, or null. */
@@ -55,6 +64,10 @@ export function getSetupResolution(store, backup, keptSide) {
     return {};
   }
   return keptSide === 'file'
-    ? keepFileSetup(store, file, listSetupCountedDays(store))
+    ? keepFileSetup(
+        store,
+        file,
+        listSetupCountedDays(store).map(({ day }) => day),
+      )
     : keepPhoneSetup(store, file);
 }

@@ -1,13 +1,5 @@
 import { countDaysBetween } from '../rules/days';
 import { DAYS_SINCE_STOP_RANGE } from '../rules/setup/fields';
-import { findLatestDays } from './history';
-
-export function listSetupCountedDays(store) {
-  return findLatestDays(store, {
-    counter: 'setupCountedDayCount',
-    isMatch: digest => digest.countedAtSetup,
-  }).map(({ day }) => day);
-}
 
 /** @returns `{ day, daysAgo, daysAgoRange }` for a user who had stopped before setup, or null. */
 export function getStopDate(store, today) {

@@ -71,6 +71,20 @@ test.each([
     ),
   ],
   ['that is the CSV export', 'csv', () => exportText(sourceApp, 'csv')],
+  [
+    'saved as UTF-16',
+    'encoding',
+    text => Buffer.from(`\uFEFF${text}`, 'utf16le').toString(),
+  ],
+  [
+    'with accents saved as Latin-1',
+    'encoding',
+    text =>
+      Buffer.from(
+        text.replace('"reason":null', '"reason":"Zoë"'),
+        'latin1',
+      ).toString(),
+  ],
   ['with no text', 'empty', () => ' \n'],
   ['from another app', 'foreign', () => '{"records":[]}'],
   ['that is not JSON', 'foreign', () => '%PDF-1.7'],
@@ -170,6 +184,27 @@ test('an entitlement or a token added to the file is ignored', async () => {
     'lifetime',
   );
   expect(await app.keychain.getToken()).toBeNull();
+});
+
+test('a replacement character that the user typed is restored', async () => {
+  sourceApp.actions.updateProfile({ reason: 'Zo\uFFFD and me' });
+  const app = createEmptyApp();
+  await restoreText(app, await exportText(sourceApp));
+  expect(readAllRecords(app)).toEqual(readAllRecords(sourceApp));
+});
+
+test('milestones keep their dates while the listener runs', async () => {
+  const oldApp = createTestApp({
+    history: { mode: 'stopped', elapsedDays: 400 },
+  });
+  const stopOldServices = oldApp.startServices();
+  stopOldServices();
+  const app = createEmptyApp({ time: '2027-03-01T12:00:00Z' });
+  const stopServices = app.startServices();
+  await restoreText(app, await exportText(oldApp));
+  stopServices();
+  expect(app.store.getRecords('milestone')).toHaveLength(5);
+  expect(readAllRecords(app)).toEqual(readAllRecords(oldApp));
 });
 
 test('the preview counts neither tombstones nor skipped days', async () => {

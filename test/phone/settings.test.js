@@ -1,7 +1,8 @@
 import { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, screen } from '@testing-library/react-native';
 import { Linking, NativeModules } from 'react-native';
-import { TWENTY_CONFIRMED_DAYS } from '../support/backups';
+import { exportText, TWENTY_CONFIRMED_DAYS } from '../support/backups';
+import { createTestApp } from '../support/testApp';
 import { deviceState } from './support/deviceState';
 import { setPickedFile } from './support/fileSystemMock';
 import { emitNotificationEvent } from './support/nativeEvents';
@@ -111,4 +112,23 @@ test('exports, deletes local data, and restores from setup step 1', async () => 
     await pressByTestId(testId);
   }
   expect(screen.getByTestId('savings-money')).toHaveTextContent('€150.00');
+});
+
+test('refuses a damaged file, then restores a backup of another setup', async () => {
+  await openSettings({ seed: 2 });
+  setPickedFile('{"format":');
+  await pressByTestId('restore-file');
+  expect(screen.getByTestId('restore-error')).toHaveTextContent(/cut short/);
+
+  setPickedFile(
+    await exportText(createTestApp({ history: TWENTY_CONFIRMED_DAYS })),
+  );
+  for (const testId of [
+    'restore-file',
+    'restore-keep-phone',
+    'restore-confirm',
+  ]) {
+    await pressByTestId(testId);
+  }
+  expect(screen.getByTestId('restore-done')).toBeOnTheScreen();
 });

@@ -66,6 +66,15 @@ describe('the stop date', () => {
     },
   );
 
+  test('moved later takes back the milestones that the removed days gave', () => {
+    const app = setUpStoppedApp(true);
+    const stopServices = app.startServices();
+    expect(app.store.getRecords('milestone')).toHaveLength(3);
+    app.actions.correctStopDate(getRelativeDay(app, -4));
+    stopServices();
+    expect(app.store.getRecords('milestone')).toHaveLength(2);
+  });
+
   test('cannot be later than the setup day', () => {
     const app = setUpStoppedApp(true);
     app.advanceTime(3 * DAY_MS);

@@ -1,7 +1,7 @@
 import { vars } from 'nativewind';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, useColorScheme, View } from 'react-native';
-import Banner from '../../components/Banner';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import { COLORS } from '../../constants/tokens';
 import RecoveryFrame from './components/RecoveryFrame';
@@ -30,10 +30,15 @@ const StartupFailure = ({ error, isRepeated, splashScreen, onRetry }) => {
         testID="startup-failure"
       >
         {isRepeated && (
-          <Banner
-            message={t('recovery.startup.repeated')}
+          <AppText
+            role="alert"
+            weight="medium"
+            color="warm"
+            className="text-center"
             testID="startup-repeated"
-          />
+          >
+            {t('recovery.startup.repeated')}
+          </AppText>
         )}
       </RecoveryFrame>
     </View>

@@ -4,6 +4,7 @@ import ListRow from '../../components/ListRow';
 import ReminderCards from '../../components/ReminderCards';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useServices } from '../../context/ServicesContext';
 import { useQuery } from '../../context/useQuery';
@@ -13,7 +14,6 @@ import AboutSection from './components/AboutSection';
 import CopingSection from './components/CopingSection';
 import DataSection from './components/DataSection';
 import PlanSection from './components/PlanSection';
-import Section from './components/Section';
 
 const THEMES = ['system', 'light', 'dark'];
 

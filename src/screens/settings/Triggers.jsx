@@ -4,11 +4,11 @@ import MainTriggerFields from '../../components/choices/MainTriggerFields';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import { useServices } from '../../context/ServicesContext';
 import { useQuery } from '../../context/useQuery';
 import { getProfile } from '../../queries/profile';
 import { getTriggers } from '../../queries/triggers';
-import Section from './components/Section';
 
 const Triggers = ({ navigation }) => {
   const { t } = useTranslation();

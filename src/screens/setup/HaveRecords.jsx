@@ -14,6 +14,9 @@ const HaveRecords = () => {
         <RestoreFileRow />
         <SignInRow />
       </RowGroup>
+      <AppText variant="small" color="muted">
+        {t('setup.haveRecords.hint')}
+      </AppText>
     </Screen>
   );
 };

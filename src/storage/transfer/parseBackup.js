@@ -16,6 +16,8 @@ const MAX_BUCKET_RECORDS = 5000;
 // An edit adds to `updatedAt`, which has to stay a safe integer.
 const MAX_UPDATED_AT = Date.UTC(9999, 0);
 const CSV_HEADER_PATTERN = /^"?type"?[,;\t]"?day"?[,;\t]/;
+// Bytes that are not UTF-8 decode to U+FFFD. At the very end, that means truncation.
+const INVALID_UTF8_PATTERN = /\uFFFD./;
 
 const envelopeSchema = z.object({
   formatVersion: z.literal(BACKUP_FORMAT_VERSION),
@@ -29,6 +31,9 @@ function parseJson(text) {
   }
   if (CSV_HEADER_PATTERN.test(text)) {
     throw new BackupError('csv');
+  }
+  if (INVALID_UTF8_PATTERN.test(text)) {
+    throw new BackupError('encoding');
   }
   try {
     return JSON.parse(text);

@@ -6,6 +6,7 @@ import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import ProgressBar from '../../../components/ProgressBar';
 import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
 import { useServices } from '../../../context/ServicesContext';
 import { useToday } from '../../../context/useClock';
 import { useQuery } from '../../../context/useQuery';
@@ -61,15 +62,12 @@ const RestorePreview = ({ backup }) => {
   );
   return (
     <Screen title={t('data.restore.title')} footer={footer}>
-      {status === 'interrupted' ? (
+      {status === 'interrupted' && (
         <Banner
           message={t('data.restore.interrupted')}
           testID="restore-interrupted"
         />
-      ) : (
-        <AppText color="muted">{t('data.restore.intro')}</AppText>
       )}
-      <BackupContents backup={backup} />
       {conflict && !isRunning && (
         <SetupChoice
           conflict={conflict}
@@ -78,6 +76,12 @@ const RestorePreview = ({ backup }) => {
           onChange={setPickedSide}
         />
       )}
+      <Section title={t('data.restore.contents')}>
+        <BackupContents backup={backup} />
+        <AppText variant="small" color="muted">
+          {t('data.restore.mergeNote')}
+        </AppText>
+      </Section>
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import OptionRow from '../../../components/OptionRow';
+import Section from '../../../components/Section';
 import { useServices } from '../../../context/ServicesContext';
 
 const SIDES = ['file', 'phone'];
@@ -10,10 +11,7 @@ const SetupChoice = ({ conflict, today, value, onChange }) => {
   const { t } = useTranslation();
   const { formatter } = useServices();
   return (
-    <>
-      <AppText variant="heading" role="heading" className="pt-3">
-        {t('data.restore.conflict.title')}
-      </AppText>
+    <Section title={t('data.restore.conflict.title')}>
       {SIDES.map(side => (
         <OptionRow
           key={side}
@@ -30,7 +28,7 @@ const SetupChoice = ({ conflict, today, value, onChange }) => {
       <AppText variant="small" color="muted">
         {t(`data.restore.conflict.${value}Effect`)}
       </AppText>
-    </>
+    </Section>
   );
 };
 

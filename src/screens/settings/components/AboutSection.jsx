@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
 import { useServices } from '../../../context/ServicesContext';
-import Section from './Section';
 
 const AboutSection = () => {
   const { t } = useTranslation();

@@ -8,13 +8,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
 import { useQuery } from '../../../context/useQuery';
 import { getProfile } from '../../../queries/profile';
 import { getSkips } from '../../../queries/skips';
 import { getTriggers } from '../../../queries/triggers';
 import { READY_ITEM_IDS } from '../../../rules/copingOptions';
 import { getCueLabel, getTriggerLabel } from '../../../utils/triggerLabel';
-import Section from './Section';
 
 const CopingSection = () => {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import ExportCard from '../../../components/ExportCard';
 import ListRow from '../../../components/ListRow';
 import RestoreFileRow from '../../../components/RestoreFileRow';
 import RowGroup from '../../../components/RowGroup';
-import Section from './Section';
+import Section from '../../../components/Section';
 
 const DataSection = () => {
   const { t } = useTranslation();

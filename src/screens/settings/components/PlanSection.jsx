@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
 import { stepsDownIcon } from '../../../constants/icons';
 import { useServices } from '../../../context/ServicesContext';
 import { useToday } from '../../../context/useClock';
@@ -14,7 +15,6 @@ import { getPlanStatus } from '../../../queries/plan';
 import { getProfile } from '../../../queries/profile';
 import { getGoalProgress, getPricing } from '../../../queries/savings';
 import { getStopDate } from '../../../queries/stopDate';
-import Section from './Section';
 
 const PlanSection = () => {
   const { t } = useTranslation();

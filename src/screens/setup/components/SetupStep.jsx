@@ -60,12 +60,6 @@ const SetupStep = ({ stepIndex, savedFields, parsers }) => {
       }
       footer={
         <>
-          <Button
-            label={t([`setup.${stepId}.next`, 'setup.next'])}
-            locked={isLocked}
-            onPress={goForward}
-            testID="setup-next"
-          />
           {stepId === 'welcome' && (
             <Button
               label={t('setup.haveRecords.open')}
@@ -76,6 +70,12 @@ const SetupStep = ({ stepIndex, savedFields, parsers }) => {
               testID="have-records"
             />
           )}
+          <Button
+            label={t([`setup.${stepId}.next`, 'setup.next'])}
+            locked={isLocked}
+            onPress={goForward}
+            testID="setup-next"
+          />
         </>
       }
     >
