@@ -97,6 +97,8 @@ export function keepPhoneSetup(phone, file) {
   return {
     save: [
       ...save,
+      // The file can hold their tombstones, from an earlier choice on another phone.
+      ...phone.getRecords('pricing'),
       ...phonePlans.map(plan => ({
         ...plan,
         version: plan.version + lastFileVersion,

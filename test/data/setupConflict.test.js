@@ -138,3 +138,12 @@ test('a backup of the replaced setup brings that setup back', async () => {
   await restoreText(app, newSetupText, { keptSide: 'file' });
   expect(readDay(app).ceiling).toBe(12);
 });
+
+test('keeping the phone keeps a price that the file has deleted', async () => {
+  const otherApp = setUpNewApp();
+  const app = createEmptyApp();
+  await restoreText(app, await exportText(otherApp));
+  await restoreText(otherApp, await exportText(oldApp), { keptSide: 'file' });
+  await restoreText(app, await exportText(otherApp), { keptSide: 'phone' });
+  expect(getPricing(app.store, getRelativeDay(app)).packPrice).toBe('4.00');
+});
