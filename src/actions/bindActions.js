@@ -16,7 +16,6 @@ import * as restoreActions from './restore';
 import * as setupActions from './setup';
 import * as skipActions from './skips';
 import * as sosActions from './sos';
-import * as stopDateActions from './stopDate';
 import * as triggerActions from './triggers';
 
 // Every export of these modules is an action: a function of `(context, ...parameters)`.
@@ -38,7 +37,6 @@ const ACTIONS = {
   ...setupActions,
   ...skipActions,
   ...sosActions,
-  ...stopDateActions,
   ...triggerActions,
 };
 

@@ -18,11 +18,6 @@ const EDITS = [
     app => app.tapElement('action-walk'),
     'A short walk',
   ],
-  [
-    'settings-stop-date',
-    app => app.fillField('field-days-since-stop', '12'),
-    '1 January',
-  ],
 ];
 
 for (const [rowId, editAnswer, expectedText] of EDITS) {

@@ -28,14 +28,13 @@ test('shows the version of the installed app', async () => {
 });
 
 test.each([
-  ['settings-stop-date', 'field-days-since-stop'],
   ['settings-waking-hours', 'wake-time-value'],
   ['settings-reason', 'field-reason'],
   ['settings-favorite-action', 'action-walk'],
   ['settings-skips', 'skip-add'],
   ['open-privacy', 'privacy'],
 ])('%s opens its screen', async (rowId, expectedId) => {
-  await openSettings({ mode: 'stopped' });
+  await openSettings();
   await pressByTestId(rowId);
   expect(screen.getByTestId(expectedId)).toBeOnTheScreen();
 });

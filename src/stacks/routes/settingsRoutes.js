@@ -5,7 +5,6 @@ import FavoriteActionForm from '../../screens/settings/FavoriteActionForm';
 import ReasonForm from '../../screens/settings/ReasonForm';
 import Settings from '../../screens/settings/Settings';
 import Skips from '../../screens/settings/Skips';
-import StopDateForm from '../../screens/settings/StopDateForm';
 import TriggerForm from '../../screens/settings/TriggerForm';
 import Triggers from '../../screens/settings/Triggers';
 import WakingHoursForm from '../../screens/settings/WakingHoursForm';
@@ -18,7 +17,6 @@ export default [
   { name: 'ReasonForm', component: ReasonForm },
   { name: 'Settings', component: Settings },
   { name: 'Skips', component: Skips },
-  { name: 'StopDateForm', component: StopDateForm },
   { name: 'TriggerForm', component: TriggerForm },
   { name: 'Triggers', component: Triggers },
   { name: 'WakingHoursForm', component: WakingHoursForm },

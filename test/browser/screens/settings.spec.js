@@ -2,7 +2,7 @@ import {
   pickOtherPhoneBackup,
   pickRestoreFile,
 } from '../support/fileTransfers';
-import { DAY_TEN, LONG_STOPPED } from '../support/samples';
+import { DAY_TEN } from '../support/samples';
 import { testScreens } from '../support/testScreens';
 
 const showElement = (app, testId) =>
@@ -65,10 +65,6 @@ testScreens({
     'settings-favorite-action',
   ]),
   'settings-skips': defineSettingsScreen(['settings-skips']),
-  'settings-stop-date': {
-    history: LONG_STOPPED,
-    taps: ['open-settings', 'settings-stop-date'],
-  },
   'settings-triggers': defineSettingsScreen(['settings-triggers']),
   'settings-trigger-error': defineSettingsScreen(
     ['settings-triggers', 'edit-trigger-0'],

@@ -1,5 +1,4 @@
 import { faBullseye } from '@fortawesome/free-solid-svg-icons/faBullseye';
-import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faCoins } from '@fortawesome/free-solid-svg-icons/faCoins';
 import { useNavigation } from '@react-navigation/native';
@@ -14,7 +13,6 @@ import { useQuery } from '../../../context/useQuery';
 import { getPlanStatus } from '../../../queries/plan';
 import { getProfile } from '../../../queries/profile';
 import { getGoalProgress, getPricing } from '../../../queries/savings';
-import { getStopDate } from '../../../queries/stopDate';
 
 const PlanSection = () => {
   const { t } = useTranslation();
@@ -22,7 +20,6 @@ const PlanSection = () => {
   const { formatter } = useServices();
   const today = useToday();
   const status = useQuery(getPlanStatus, today);
-  const stopDate = useQuery(getStopDate, today);
   const pricing = useQuery(getPricing, today);
   const goal = useQuery(getGoalProgress)?.goal;
   const profile = useQuery(getProfile);
@@ -36,15 +33,6 @@ const PlanSection = () => {
           onPress={() => navigate('AdjustPlan')}
           testID="settings-plan"
         />
-        {stopDate && (
-          <ListRow
-            icon={faCalendarDay}
-            label={t('settings.stopDate.title')}
-            description={formatter.formatDayFrom(stopDate.day, today)}
-            onPress={() => navigate('StopDateForm')}
-            testID="settings-stop-date"
-          />
-        )}
         <ListRow
           icon={faCoins}
           label={t('settings.prices')}
