@@ -73,6 +73,7 @@ const MISSING_HERMES_PROPERTIES = [
     'Segmenter',
     'Locale',
   ].map(property => ({ object: 'Intl', property })),
+  { object: 'AbortSignal', property: 'timeout' },
 ].map(restriction => ({ ...restriction, message: HERMES_MESSAGE }));
 
 const TEXT_PROPS =

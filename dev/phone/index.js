@@ -9,6 +9,7 @@ import { createDevCommandGroups } from '../devCommands';
 import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
 import { createLocalBilling } from '../standIns/localBilling';
 import { addDevMenuItems } from './devMenu';
+import { DEV_API_URL, INBOX_COMMAND_GROUP } from './devServer';
 
 const DEV_STORE_ID = 'downstep-dev';
 
@@ -19,6 +20,7 @@ function createDevAdapters() {
   return {
     ...adapters,
     timeSource,
+    network: { ...adapters.network, apiUrl: DEV_API_URL },
     billing: createLocalBilling({ devStore, timeSource }),
   };
 }
@@ -26,6 +28,9 @@ function createDevAdapters() {
 AppRegistry.registerComponent(appName, () => {
   const adapters = createDevAdapters();
   const services = createServices(adapters);
-  addDevMenuItems(createDevCommandGroups({ services, ...adapters }));
+  addDevMenuItems([
+    ...createDevCommandGroups({ services, ...adapters }),
+    INBOX_COMMAND_GROUP,
+  ]);
   return () => <App services={services} />;
 });

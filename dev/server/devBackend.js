@@ -7,11 +7,11 @@ import { startSmtpInbox } from './smtpInbox.js';
 
 /**
  * The real backend with a local SMTP inbox.
- * @returns `router`, which serves the API at `/api` and the received codes at `/inbox`.
+ * @returns A router that serves the API at `/api` and the received codes at `/inbox`.
  */
 export async function startDevBackend(backendOptions) {
   const inbox = await startSmtpInbox();
-  const { app, closeBackend } = await openBackend({
+  const { app } = await openBackend({
     smtpUrl: inbox.smtpUrl,
     mailFrom: 'Downstep <codes@downstep.test>',
     codeSecret: randomBytes(32).toString('hex'),
@@ -25,14 +25,14 @@ export async function startDevBackend(backendOptions) {
       inbox.messages.map(({ address, code }) => ({ address, code })),
     ),
   );
-  return { router, closeBackend };
+  return router;
 }
 
 /** The app needs no database, so without one the API answers 503 and the preview still runs. */
 export async function createDevRouter() {
   try {
     const databaseUrl = await resolveDevDatabaseUrl();
-    return (await startDevBackend({ databaseUrl })).router;
+    return await startDevBackend({ databaseUrl });
   } catch (error) {
     const { message, code } = error.cause ?? error;
     console.log(

@@ -3,6 +3,7 @@ import AppText from './AppText';
 import NoticeBanner from './NoticeBanner';
 import ScreenFrame from './ScreenFrame';
 import ScrollBody from './ScrollBody';
+import SyncBanner from './SyncBanner';
 
 /** A tab's screen. The header scrolls with the content, and `footer` is pinned above the tab bar. */
 const TabScreen = ({
@@ -29,6 +30,7 @@ const TabScreen = ({
         </View>
         {action}
       </View>
+      <SyncBanner />
       {children}
     </ScrollBody>
     {footer}

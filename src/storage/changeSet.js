@@ -112,14 +112,29 @@ export function createChangeSet(readStoredBucket) {
     }
   }
 
-  /** Has no effect if the stored version differs from `record`. */
-  function setPendingFlag(record, { isPending }) {
+  /** @returns The stored version if it equals `record`, otherwise null. */
+  function findExactVersion(record) {
     const existing = findRecord(record);
-    if (
+    const isEqual =
       existing &&
-      (existing === record || compareVersions(existing, record) === 0)
-    ) {
+      (existing === record || compareVersions(existing, record) === 0);
+    return isEqual ? existing : null;
+  }
+
+  function setPendingFlag(record, { isPending }) {
+    const existing = findExactVersion(record);
+    if (existing) {
       replaceRecord(existing, existing, { isPending });
+    }
+  }
+
+  function restampRecord(record, updatedAt) {
+    const existing = findExactVersion(record);
+    if (existing) {
+      const restamped = isTombstone(existing)
+        ? createTombstone(existing, updatedAt)
+        : { ...existing, updatedAt };
+      replaceRecord(existing, restamped, { isPending: true });
     }
   }
 
@@ -129,5 +144,6 @@ export function createChangeSet(readStoredBucket) {
     removeRecord,
     mergeRecord,
     setPendingFlag,
+    restampRecord,
   };
 }

@@ -48,6 +48,9 @@ function collectValues(readBucket, changes, instant) {
   changes.requeue?.forEach(record =>
     changeSet.setPendingFlag(record, { isPending: true }),
   );
+  changes.restamp?.forEach(([record, updatedAt]) =>
+    changeSet.restampRecord(record, updatedAt),
+  );
   changes.mergeRemote?.forEach(record =>
     changeSet.mergeRecord(record, { isPending: false }),
   );
@@ -117,6 +120,7 @@ export function openDatabase(keyValueStore, onUnreadableValue) {
     commit,
     readBucket,
     listStoredDays: () => extractDays(journal.getAllKeys()),
+    listRecentlyWrittenDays: index.listStaleDays,
     listQuarantinedValues: () =>
       journal
         .getAllKeys()

@@ -42,6 +42,7 @@ export function openStore({ keyValueStore, getInstant, onUnreadableValue }) {
    * @param changes.mergeRestored Validated records from a file; they join the sync queue.
    * @param changes.acknowledge Exact versions that leave the sync queue.
    * @param changes.requeue Exact versions that join the sync queue again.
+   * @param changes.restamp `[exact version, updatedAt]` pairs, for versions stamped by a clock far ahead.
    * @throws StoreWriteError
    */
   function commit(changes) {
@@ -77,6 +78,8 @@ export function openStore({ keyValueStore, getInstant, onUnreadableValue }) {
       createQueryObserver({ reader, getRevision: () => revision }, runQuery),
     readBucket: key => database.readBucket(key),
     listStoredDays: () => database.listStoredDays(),
+    /** The few days that can have pending records without counting in `pendingDayCount`. */
+    listRecentlyWrittenDays: () => database.listRecentlyWrittenDays(),
     listQuarantinedValues: () => database.listQuarantinedValues(),
   };
 }

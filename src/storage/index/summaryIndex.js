@@ -17,7 +17,8 @@ const EMPTY_RANGE = Object.freeze({ days: [], fromDay: null });
 /**
  * Persists the summary tree lazily. Before a commit, the stale range on disk is widened to cover
  * it, and a launch recounts that range. So the stored tree may lag, but no read is ever stale,
- * and repeated logs on one day write that day alone.
+ * and repeated logs on one day write that day alone. The exception is `pendingDayCount`, which
+ * can omit days of the stale range.
  *
  * A range is `{ days, fromDay }`: days whose records changed, and the first day affected by a
  * plan or pricing change (or null).
@@ -72,11 +73,13 @@ export function openSummaryIndex({ journal, readBasis, computeDigest }) {
   }
 
   function updateSummaries(days, fromDay) {
+    const shouldSave =
+      staleRange.fromDay || staleRange.days.length > MAX_STALE_DAYS;
     tree.updateSummaries([
-      ...days.map(getMonthOfDay),
+      ...(shouldSave ? staleRange.days : days).map(getMonthOfDay),
       ...(fromDay ? tree.listMonthsFrom(fromDay) : []),
     ]);
-    if (staleRange.fromDay || staleRange.days.length > MAX_STALE_DAYS) {
+    if (shouldSave) {
       attemptRepeatableWrite(saveTree);
     }
   }
@@ -93,6 +96,7 @@ export function openSummaryIndex({ journal, readBasis, computeDigest }) {
   return {
     markStale,
     refreshRange,
+    listStaleDays: () => staleRange.days,
     getNode: tree.getNode,
     getDigest: tree.getDigest,
     getTotalSummary: tree.getTotalSummary,

@@ -86,17 +86,22 @@ export function createSummaryTree({
     return getNode(getMonthOfDay(day))[day] ?? EMPTY_DAY_DIGEST;
   }
 
-  /** @returns Whether the summary of `day` changed. Most logs leave it unchanged. */
+  /**
+   * @returns Whether the summary of `day` changed. Most logs leave it unchanged. Becoming pending
+   * again does not count, because every log on a synced phone does that.
+   */
   function updateDigest(day) {
     const month = getMonthOfDay(day);
     const basis = readBasis();
+    const digest = computeDigest(day);
     const previousSummary = summarizeDay(day, getDigest(day), basis);
+    previousSummary.pendingDayCount ||= Number(digest.hasPendingRecords);
     const isNewDay = !(day in getNode(month));
-    setNode(month, { ...getNode(month), [day]: computeDigest(day) });
+    setNode(month, { ...getNode(month), [day]: digest });
     return (
       isNewDay ||
       JSON.stringify(previousSummary) !==
-        JSON.stringify(summarizeDay(day, getDigest(day), basis))
+        JSON.stringify(summarizeDay(day, digest, basis))
     );
   }
 

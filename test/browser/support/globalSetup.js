@@ -1,13 +1,23 @@
-const { fork } = require('node:child_process');
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { createTestDatabase } from '../../server/support/testDatabase';
 
 // Metro runs in its own process, away from Playwright's module transform hooks.
-module.exports = async function startPreview() {
-  const child = fork(require.resolve('./previewProcess'));
+export default async function startPreview() {
+  const { databaseUrl, dropDatabase } = await createTestDatabase();
+  const child = fork(require.resolve('./previewProcess'), {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+  const cleanup = once(child, 'exit').then(dropDatabase);
+  process.env.PREVIEW_DATABASE_URL = databaseUrl;
   process.env.PREVIEW_URL = await new Promise((resolve, reject) => {
     child.once('message', resolve);
-    child.once('exit', code =>
-      reject(new Error(`The preview build exited with code ${code}`)),
+    cleanup.then(() =>
+      reject(new Error(`The preview exited with code ${child.exitCode}`)),
     );
   });
-  return () => child.kill();
-};
+  return async () => {
+    child.kill();
+    await cleanup;
+  };
+}

@@ -4,7 +4,7 @@ import { DEFAULT_TIME } from '../../support/defaults';
 export const START_INSTANT = Date.parse(DEFAULT_TIME);
 
 export function createAddress() {
-  return `${randomUUID()}@example.com`;
+  return `name.${randomUUID().slice(-12)}@example.com`;
 }
 
 export function createStickLog(fields) {
