@@ -3,29 +3,41 @@ import { readSyncedRecords } from './storedVersions';
 
 /** Tracks which versions the user wrote and which they overwrote, independently of the merge rule. */
 export function createWriteLog() {
+  // Two phones can write identical versions, which remain two writes.
   const writesByVersion = new Map();
-  const findWrite = record => writesByVersion.get(JSON.stringify(record));
+  const keys = new Set();
+  const listWrites = record =>
+    writesByVersion.get(JSON.stringify(record)) ?? [];
 
-  function addWrite(record) {
-    writesByVersion.set(JSON.stringify(record), {
-      key: getRecordKey(record),
-      isOverwritten: false,
-    });
+  function addVersion(record, writes) {
+    writesByVersion.set(JSON.stringify(record), [
+      ...listWrites(record),
+      ...writes,
+    ]);
   }
 
-  function addRestampedVersion([record, updatedAt]) {
-    const deletedAt = record.deletedAt && updatedAt;
-    writesByVersion.set(
-      JSON.stringify({ ...record, updatedAt, deletedAt }),
-      findWrite(record),
-    );
+  function addWrite(phone, record) {
+    keys.add(getRecordKey(record));
+    addVersion(record, [{ phone, isOverwritten: false }]);
+  }
+
+  /** The phone's own write of `record`, or else the writes that it pulled. */
+  function listSeenWrites(phone, record) {
+    const ownWrites = listWrites(record).filter(write => write.phone === phone);
+    return ownWrites.length > 0 ? ownWrites : listWrites(record);
   }
 
   function addPhone(phone) {
-    readSyncedRecords(phone).forEach(addWrite);
-    phone.store.subscribe(({ restamp = [] }) =>
-      restamp.forEach(addRestampedVersion),
-    );
+    readSyncedRecords(phone).forEach(record => addWrite(phone, record));
+    phone.store.subscribe(({ restamp = [] }) => {
+      for (const [record, updatedAt] of restamp) {
+        const deletedAt = record.deletedAt && updatedAt;
+        addVersion(
+          { ...record, updatedAt, deletedAt },
+          listSeenWrites(phone, record),
+        );
+      }
+    });
   }
 
   function trackWrites(phone, changeRecords) {
@@ -36,9 +48,9 @@ export function createWriteLog() {
     for (const record of readSyncedRecords(phone)) {
       const previous = previousByKey.get(getRecordKey(record));
       if (previous?.updatedAt !== record.updatedAt) {
-        addWrite(record);
-        if (previous) {
-          findWrite(previous).isOverwritten = true;
+        addWrite(phone, record);
+        for (const write of previous ? listSeenWrites(phone, previous) : []) {
+          write.isOverwritten = true;
         }
       }
     }
@@ -47,8 +59,8 @@ export function createWriteLog() {
   return {
     addPhone,
     trackWrites,
-    listKeys: () =>
-      [...new Set([...writesByVersion.values()].map(({ key }) => key))].sort(),
-    isLatestWrite: record => findWrite(record)?.isOverwritten === false,
+    listKeys: () => [...keys].sort(),
+    isLatestWrite: record =>
+      listWrites(record).some(write => !write.isOverwritten),
   };
 }
