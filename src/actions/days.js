@@ -1,19 +1,14 @@
-import {
-  listRevocableAwards,
-  listSetupCountedDays,
-} from '../queries/milestones';
+import { listPastDayRemovals } from '../queries/pastDays';
 import {
   canConfirmDay,
   createConfirmedDayRecord,
   createCountCorrection,
   createSkippedDayRecord,
+  getDayRecordReference,
 } from '../rules/confirmation';
 import { createCountAnswer, SKIPPED_ANSWER } from '../rules/dayReview';
-import { createPastDayRecords } from '../rules/setup/records';
-
-function getDayRecordReference(day) {
-  return { kind: 'dayRecord', id: day, day };
-}
+import { addDays } from '../rules/days';
+import { createPastDayRecords } from '../rules/pastDays';
 
 function createAnswerChanges(store, { day, status, stickCount }, now) {
   if (status === 'skipped') {
@@ -62,7 +57,7 @@ export function unconfirmDay({ store }, day) {
 export function countPastDays({ store, clock }) {
   store.commit({
     save: createPastDayRecords(
-      store.getRecords('plan')[0],
+      store.getRecords('plan'),
       store.getDayDigest,
       clock.getNow(),
     ),
@@ -70,12 +65,8 @@ export function countPastDays({ store, clock }) {
 }
 
 /** Also takes back the milestones that the count gave. Days that the user has since confirmed one by one stay confirmed. */
-export function uncountPastDays({ store }) {
-  const countedDays = listSetupCountedDays(store);
+export function uncountPastDays({ store, clock }) {
   store.commit({
-    remove: [
-      ...countedDays.map(({ day }) => getDayRecordReference(day)),
-      ...listRevocableAwards(store, countedDays),
-    ],
+    remove: listPastDayRemovals(store, addDays(clock.getNow().day, 1)),
   });
 }

@@ -1,3 +1,4 @@
+import { getPastDayCorrection } from '../queries/pastDays';
 import { getCurrentPlan } from '../rules/ceiling';
 import {
   createAdjustedSchedule,
@@ -9,20 +10,19 @@ function savePlanVersion({ store, clock, createId }, createSchedule) {
   const now = clock.createEventMoment();
   const plans = store.getRecords('plan');
   const schedule = createSchedule(getCurrentPlan(plans, now.day), now.day);
-  if (schedule) {
-    const { untimedStickCount } = store.getDayDigest(now.day);
-    store.commit({
-      save: [
-        createPlanVersion({
-          id: createId(),
-          plans,
-          schedule,
-          now,
-          untimedStickCount,
-        }),
-      ],
-    });
+  if (!schedule) {
+    return;
   }
+  const { untimedStickCount } = store.getDayDigest(now.day);
+  const plan = createPlanVersion({
+    id: createId(),
+    plans,
+    schedule,
+    now,
+    untimedStickCount,
+  });
+  const { save, remove } = getPastDayCorrection(store, [...plans, plan], now);
+  store.commit({ save: [plan, ...save], remove });
 }
 
 /** @param request `{ mode }`, with `quitDate` and `startCeiling` if the mode is `gradual`. */

@@ -1,9 +1,8 @@
 import { AGE_GATE_STATE } from '../queries/appPhase';
 import { SETUP_DRAFT_STATE } from '../queries/setup';
-import {
-  createPastDayRecords,
-  createSetupRecords,
-} from '../rules/setup/records';
+import { filterByKind } from '../rules/entries';
+import { createPastDayRecords } from '../rules/pastDays';
+import { createSetupRecords } from '../rules/setup/records';
 
 export function answerAgeGate({ store, clock }, isAdult) {
   store.commit({
@@ -31,7 +30,11 @@ export function finishSetup({ store, clock, createId }, answers) {
     createId,
   });
   const pastDayRecords = answers.countsPastDays
-    ? createPastDayRecords(records[0], store.getDayDigest, now)
+    ? createPastDayRecords(
+        filterByKind(records, 'plan'),
+        store.getDayDigest,
+        now,
+      )
     : [];
   store.commit({
     save: [...records, ...pastDayRecords],

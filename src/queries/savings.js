@@ -1,5 +1,5 @@
 import { getCurrentPlan, getSetupDay } from '../rules/ceiling';
-import { addDays, countDaysBetween, getEarlierDay } from '../rules/days';
+import { addDays, getEarlierDay } from '../rules/days';
 import {
   computeGoalProgress,
   countSticksToGoal,
@@ -117,17 +117,5 @@ export function getConfirmationEffect(store, days) {
       store.getRecords('goal'),
       totalsWithoutDays,
     )?.percent,
-  };
-}
-
-/** Setup's count of the days since the stop date. `dayCount` is 0 if there were none. */
-export function getPastDayCounting(store) {
-  const [firstPlan] = store.getRecords('plan');
-  return {
-    dayCount: Math.max(
-      0,
-      countDaysBetween(firstPlan.quitDate, firstPlan.startDate),
-    ),
-    isCounted: store.getSummary().setupCountedDayCount > 0,
   };
 }

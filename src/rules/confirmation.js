@@ -9,15 +9,17 @@ export function canConfirmDay(day, now) {
   );
 }
 
+export function getDayRecordReference(day) {
+  return { kind: 'dayRecord', id: day, day };
+}
+
 export function createConfirmedDayRecord(
   day,
   now,
   { countedAtSetup = false } = {},
 ) {
   return {
-    kind: 'dayRecord',
-    id: day,
-    day,
+    ...getDayRecordReference(day),
     status: 'confirmed',
     confirmedAt: now.timestamp,
     countedAtSetup,
@@ -26,9 +28,7 @@ export function createConfirmedDayRecord(
 
 export function createSkippedDayRecord(day) {
   return {
-    kind: 'dayRecord',
-    id: day,
-    day,
+    ...getDayRecordReference(day),
     status: 'skipped',
     confirmedAt: null,
     countedAtSetup: false,

@@ -62,3 +62,8 @@ export function createDayDigest(records, hasPendingRecords = false) {
   }
   return digest;
 }
+
+/** An unconfirmed day without sticks is unknown, not zero. */
+export function hasKnownCount({ status, stickCount }) {
+  return status === 'confirmed' || stickCount > 0;
+}

@@ -1,4 +1,5 @@
 import { TIME_BLOCK_IDS } from '../../protocol/records';
+import { hasKnownCount } from './dayDigest';
 import { compareStrings } from './ordering';
 import { getTimeBlockId } from './timeBlocks';
 import { getMinuteOfDay } from './timestamps';
@@ -8,8 +9,8 @@ const COUNTERS_BY_KIND = { stickLog: 'stickCount', cravingLog: 'cravingCount' };
 const ZERO_COUNTS = { stickCount: 0, cravingCount: 0, totalCount: 0 };
 
 /** @returns null for an unconfirmed day without sticks, which is unknown and not zero. */
-export function getKnownStickCount({ status, stickCount }) {
-  return status === 'confirmed' || stickCount > 0 ? stickCount : null;
+export function getKnownStickCount(digest) {
+  return hasKnownCount(digest) ? digest.stickCount : null;
 }
 
 /** Rounded to the one decimal that is displayed, so comparisons agree with the text. */

@@ -8,7 +8,7 @@ import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
-// Insights recounts a week of entries, which must not delay the paint after a log.
+// A log changes something on every tab. Only Today's count opts out, so it paints first.
 const renderDeferred = ({ children }) => (
   <UpdateTiming isDeferred>{children}</UpdateTiming>
 );
@@ -16,12 +16,13 @@ const renderDeferred = ({ children }) => (
 const MainTabs = () => (
   <Tabs.Navigator
     tabBar={renderTabBar}
+    screenLayout={renderDeferred}
     screenOptions={{ headerShown: false, freezeOnBlur: true }}
   >
     <Tabs.Screen name="Today" component={Today} />
     <Tabs.Screen name="Plan" component={Plan} />
     <Tabs.Screen name="Savings" component={Savings} />
-    <Tabs.Screen name="Progress" component={Insights} layout={renderDeferred} />
+    <Tabs.Screen name="Progress" component={Insights} />
   </Tabs.Navigator>
 );
 

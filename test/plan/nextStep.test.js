@@ -154,6 +154,20 @@ describe('pacing', () => {
     expect(readNextStep(app).id).toBe('noGoal');
   });
 
+  test('a gap that ran past bedtime names its time the next morning', () => {
+    const app = createTestApp({
+      time: '2027-01-13T21:00:00+01:00',
+      history: { ...SLOW_PLAN, baselineDaily: 1 },
+    });
+    app.actions.logStick();
+    app.setTime('2027-01-14T09:00:00+01:00');
+    expect(readNextStep(app)).toMatchObject({
+      id: 'pacing',
+      variant: undefined,
+      values: { minuteOfDay: 13 * 60 },
+    });
+  });
+
   test('the switch turns it off', () => {
     const app = createAppAfterStick();
     app.actions.updateSettings({ pacingEnabled: false });

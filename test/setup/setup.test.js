@@ -103,6 +103,26 @@ describe('stopped 120 days ago, with the days counted', () => {
     expect(readSavedAmount(app)).toBe('1200.00');
   });
 
+  test.each([
+    [100, '1000.00'],
+    [150, '1500.00'],
+  ])(
+    'correcting the stop date to %i days ago gives %s',
+    (dayCount, expected) => {
+      app.actions.adjustPlan({
+        mode: 'stopped',
+        quitDate: getRelativeDay(app, -dayCount),
+      });
+      expect(readSavedAmount(app)).toBe(expected);
+    },
+  );
+
+  test('a new quit day after a slip keeps the counted days', () => {
+    app.setTime('2027-02-01T12:00:00+01:00');
+    app.actions.adjustPlan({ mode: 'stopped', quitDate: '2027-01-30' });
+    expect(readSavedAmount(app)).toBe('1200.00');
+  });
+
   test('undoing the count gives 0', () => {
     app.actions.uncountPastDays();
     expect(readSavedAmount(app)).toBe('0.00');

@@ -1,9 +1,5 @@
 import i18n from '../../localization/i18n';
-
-/** Whether the count of a day overview says anything. An unconfirmed day without sticks is unknown, not zero. */
-export function hasKnownCount({ status, stickCount }) {
-  return status === 'confirmed' || stickCount > 0;
-}
+import { hasKnownCount } from '../../rules/dayDigest';
 
 /** The `DayCircle` tone of a day overview. */
 export function getDayTone(overview) {

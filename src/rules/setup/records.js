@@ -1,29 +1,9 @@
-import {
-  createConfirmedDayRecord,
-  createCountCorrection,
-} from '../confirmation';
+import { createCountCorrection } from '../confirmation';
 import { createDayDigest } from '../dayDigest';
-import { addDays, listDays } from '../days';
 import { DEFAULT_PROFILE, DEFAULT_SETTINGS } from '../defaults';
 import { findActiveGoal } from '../goals';
 import { createPlanVersion } from '../planVersions';
 import { createSetupSchedule } from './schedule';
-
-/** The whole days between the stop date and setup. Empty unless the user had already stopped. */
-export function listDaysBeforeSetup(firstPlan) {
-  return listDays(firstPlan.quitDate, addDays(firstPlan.startDate, -1));
-}
-
-/** Days that have sticks or an answer keep them. */
-export function createPastDayRecords(firstPlan, getDayDigest, now) {
-  return listDaysBeforeSetup(firstPlan)
-    .filter(
-      day =>
-        getDayDigest(day).status === 'open' &&
-        getDayDigest(day).stickCount === 0,
-    )
-    .map(day => createConfirmedDayRecord(day, now, { countedAtSetup: true }));
-}
 
 function applyAnswers(defaults, answers) {
   return Object.fromEntries(
@@ -35,7 +15,7 @@ function applyAnswers(defaults, answers) {
 }
 
 /**
- * The records of a finished setup, apart from past days. The first is the plan.
+ * The records of a finished setup, apart from past days.
  * @param reader The store's read methods. The store is not empty when setup runs again after an unreadable value.
  */
 export function createSetupRecords({ answers, reader, now, createId }) {

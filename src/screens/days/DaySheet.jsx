@@ -3,7 +3,6 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import { hasKnownCount } from '../../components/calendar/dayAppearance';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Sheet from '../../components/Sheet';
@@ -13,6 +12,7 @@ import { useNow } from '../../context/useClock';
 import { useQuery } from '../../context/useQuery';
 import { getDayOverview } from '../../queries/days';
 import { canConfirmDay } from '../../rules/confirmation';
+import { hasKnownCount } from '../../rules/dayDigest';
 import { addDays } from '../../rules/days';
 import DayCountForm from './components/DayCountForm';
 import UpcomingDay from './components/UpcomingDay';

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../../protocol/limits';
 import Button from '../../../components/Button';
-import { hasKnownCount } from '../../../components/calendar/dayAppearance';
 import Card from '../../../components/Card';
 import ConfirmationEffect from '../../../components/ConfirmationEffect';
 import IntegerField from '../../../components/form/IntegerField';
@@ -10,6 +9,7 @@ import { useParsedForm } from '../../../components/form/useParsedForm';
 import { useTapLock } from '../../../components/useTapLock';
 import { useServices } from '../../../context/ServicesContext';
 import { countRemovedTimedSticks } from '../../../rules/confirmation';
+import { hasKnownCount } from '../../../rules/dayDigest';
 import { parseDayStickCount } from '../../../rules/input/fieldParsers';
 import DayEstimate from './DayEstimate';
 

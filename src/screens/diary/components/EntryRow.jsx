@@ -11,7 +11,7 @@ import { getDiaryEntry } from '../../../queries/diary';
 import { getTriggers } from '../../../queries/triggers';
 import { getMinuteOfDay } from '../../../rules/timestamps';
 import { getTriggerLabel } from '../../../utils/triggerLabel';
-import { stickIcon } from '../stickIcon';
+import { stickIcon } from '../../../constants/icons';
 
 const ICONS_BY_KIND = {
   stickLog: stickIcon,

@@ -6,7 +6,8 @@ import RowGroup from '../../../components/RowGroup';
 import SwitchRow from '../../../components/SwitchRow';
 import { useServices } from '../../../context/ServicesContext';
 import { useQuery } from '../../../context/useQuery';
-import { getPastDayCounting, getPricing } from '../../../queries/savings';
+import { getPastDayCounting } from '../../../queries/pastDays';
+import { getPricing } from '../../../queries/savings';
 
 const SavingsLinks = ({ today }) => {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import AppText from '../../../components/AppText';
 import {
   getDayAccessibilityLabel,
   getDayTone,
-  hasKnownCount,
 } from '../../../components/calendar/dayAppearance';
 import DayCircle from '../../../components/calendar/DayCircle';
 import Touchable from '../../../components/Touchable';
 import { useServices } from '../../../context/ServicesContext';
 import { useQuery } from '../../../context/useQuery';
 import { getDayOverview } from '../../../queries/days';
+import { hasKnownCount } from '../../../rules/dayDigest';
 import { addDays, listDays } from '../../../rules/days';
 
 const WeekDay = ({ day, isToday }) => {
