@@ -4,7 +4,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ServicesProvider, useServices } from './src/context/ServicesContext';
-import { ThemeProvider } from './src/context/ThemeContext';
+import { StoredThemeProvider } from './src/context/ThemeContext';
 import './src/localization/i18n';
 import { createStartupGate } from './src/stacks/createStartupGate';
 import ErrorBoundary from './src/stacks/ErrorBoundary';
@@ -20,11 +20,11 @@ const RunningApp = () => {
 const App = ({ services }) => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>
     <ServicesProvider services={services}>
-      <ThemeProvider>
+      <StoredThemeProvider>
         <ErrorBoundary>
           <RunningApp />
         </ErrorBoundary>
-      </ThemeProvider>
+      </StoredThemeProvider>
     </ServicesProvider>
   </SafeAreaProvider>
 );

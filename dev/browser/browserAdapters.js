@@ -53,5 +53,6 @@ export function createBrowserAdapters() {
     haptics: { playTap() {}, playSuccess() {} },
     splashScreen,
     appearance: { setTheme() {} },
+    screenLock: { preventAutoLock: () => () => {} },
   };
 }

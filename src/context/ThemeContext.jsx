@@ -19,16 +19,10 @@ function createTheme(scheme) {
 const THEMES = { light: createTheme('light'), dark: createTheme('dark') };
 const ThemeContext = createContext(THEMES.light);
 
-export const ThemeProvider = ({ children }) => {
+/** @param setting `system` (default), `light` or `dark`. */
+export const ThemeProvider = ({ setting = 'system', children }) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const themeSetting = useQuery(getThemeSetting);
-  const theme = THEMES[themeSetting === 'system' ? systemScheme : themeSetting];
-  const { appearance } = useServices();
-
-  useEffect(() => {
-    appearance.setTheme(themeSetting);
-  }, [appearance, themeSetting]);
-
+  const theme = THEMES[setting === 'system' ? systemScheme : setting];
   return (
     <ThemeContext.Provider value={theme}>
       <StatusBar
@@ -39,6 +33,18 @@ export const ThemeProvider = ({ children }) => {
       </View>
     </ThemeContext.Provider>
   );
+};
+
+/** A `ThemeProvider` that follows the user's setting. */
+export const StoredThemeProvider = ({ children }) => {
+  const { appearance } = useServices();
+  const setting = useQuery(getThemeSetting);
+
+  useEffect(() => {
+    appearance.setTheme(setting);
+  }, [appearance, setting]);
+
+  return <ThemeProvider setting={setting}>{children}</ThemeProvider>;
 };
 
 /** @returns `{ scheme, colors }`, for SVG and for props that take no class name. */

@@ -9,6 +9,7 @@ import { lifecycle } from './lifecycle';
 import { readLocale } from './locale';
 import { createNetwork } from './network';
 import { notifications } from './notifications';
+import { screenLock } from './screenLock';
 import { splashScreen } from './splashScreen';
 import { timeSource } from './timeSource';
 
@@ -30,6 +31,7 @@ export function createDeviceAdapters() {
     files,
     appVersion: getVersion(),
     haptics,
+    screenLock,
     splashScreen,
   };
 }

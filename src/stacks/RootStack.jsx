@@ -1,8 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useTapLock } from '../components/useTapLock';
+import TapShield from '../components/TapShield';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useQuery } from '../context/useQuery';
@@ -26,10 +25,6 @@ function createNavigationTheme({ scheme, colors }) {
     },
   };
 }
-
-/** Absorbs the second tap of a double tap that ended the previous phase. */
-const TapShield = () =>
-  useTapLock() && <View className="absolute inset-0" collapsable={false} />;
 
 const RootStack = () => {
   const { splashScreen } = useServices();

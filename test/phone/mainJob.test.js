@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { fillByTestId, pressByTestId, setUpPhoneApp } from './support/phoneApp';
 
 const { launchApp, relaunchApp } = setUpPhoneApp(() => require('../../index'));
@@ -49,4 +50,15 @@ test('SOS runs to its check-in through the release entry', async () => {
   jest.setSystemTime(Date.now() + 400_000);
   await advanceTimers(1000);
   expect(screen.getByTestId('checkin-save')).toBeOnTheScreen();
+});
+
+test('the screen stays awake for the pause and no longer', async () => {
+  const { activate, deactivate } = NativeModules.ReactNativeKCKeepAwake;
+  const isAwake = () =>
+    activate.mock.calls.length > deactivate.mock.calls.length;
+  await launchApp({ history: {} });
+  await pressByTestId('tab-sos');
+  expect(isAwake()).toBe(true);
+  await pressByTestId('sos-end');
+  expect(isAwake()).toBe(false);
 });

@@ -51,6 +51,7 @@ export function createTestApp({
     haptics: { playTap() {}, playSuccess() {} },
     splashScreen: { hide() {} },
     appearance: { setTheme() {} },
+    screenLock: { preventAutoLock: () => () => {} },
     network: createOfflineNetwork(),
     ...adapters,
   });

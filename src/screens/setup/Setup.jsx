@@ -21,10 +21,10 @@ const Setup = () => {
     parseFields(draft.fields, parsers).errors,
   );
 
-  // The key gives each step its own form, scroll position and tap lock.
+  // The key gives each step its own form, scroll position and tap lock. The fields count days from today.
   return (
     <SetupStep
-      key={stepIndex}
+      key={`${stepIndex} ${today}`}
       stepIndex={stepIndex}
       savedFields={draft.fields}
       parsers={parsers}

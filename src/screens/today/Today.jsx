@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import TabScreen from '../../components/TabScreen';
 import { useServices } from '../../context/ServicesContext';
+import { UpdateTiming } from '../../context/UpdateTiming';
 import { useToday } from '../../context/useClock';
 import { useQuery } from '../../context/useQuery';
 import { getPlanStatus } from '../../queries/plan';
@@ -44,14 +45,16 @@ const Today = ({ navigation }) => {
           testID="open-settings"
         />
       }
-      footer={<LogBar />}
+      footer={<LogBar isSteppingDown={status.isSteppingDown} />}
     >
       <WeekStrip today={today} />
-      {status.isSteppingDown ? (
-        <CeilingCard today={today} status={status} />
-      ) : (
-        <StickFreeCard today={today} />
-      )}
+      <UpdateTiming isDeferred={false}>
+        {status.isSteppingDown ? (
+          <CeilingCard today={today} status={status} />
+        ) : (
+          <StickFreeCard today={today} />
+        )}
+      </UpdateTiming>
       <NextStep />
       <ConfirmPrompts />
       <LastLogRow today={today} />

@@ -31,6 +31,7 @@ Object.assign(NativeModules, {
   },
   NotifeeApiModule: notifeeModule,
   ReactNativeFs: fileSystemModule,
+  ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   RNBootSplash: { hide: jest.fn(async () => true) },
   RNCSafeAreaContext: {
     getConstants: () => ({

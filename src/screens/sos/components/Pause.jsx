@@ -8,6 +8,7 @@ import Overline from '../../../components/Overline';
 import ReasonCard from '../../../components/ReasonCard';
 import Screen from '../../../components/Screen';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useServices } from '../../../context/ServicesContext';
 import { useSosProgress } from '../useSosProgress';
 import BreathingGuide from './BreathingGuide';
 import SosHeader from './SosHeader';
@@ -43,11 +44,15 @@ const ActionCard = ({ actionId, onAnother }) => {
 
 const Pause = ({ session, actionIds, onEnd }) => {
   const { t } = useTranslation();
+  const { screenLock } = useServices();
   const progress = useSosProgress(session);
   const [actionIndex, setActionIndex] = useState(0);
   const actionId =
     session.actionId ?? actionIds[actionIndex % actionIds.length];
   const endEarly = () => onEnd({ actionId, isComplete: false });
+
+  // The user only watches, and a 30 s auto-lock would come before the action.
+  useEffect(() => screenLock.preventAutoLock(), [screenLock]);
 
   useEffect(() => {
     if (progress.isFinished) {

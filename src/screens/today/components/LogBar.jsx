@@ -8,7 +8,7 @@ import { useServices } from '../../../context/ServicesContext';
 import UndoBar from './UndoBar';
 
 /** At zero the emphasis moves to the craving button, so that nothing invites a stick. */
-const LogBar = ({ isSteppingDown = true }) => {
+const LogBar = ({ isSteppingDown }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { actions } = useServices();
