@@ -37,5 +37,3 @@ const App = ({ services }) => (
 export function createRootComponent(options) {
   return createStartupGate(App, options);
 }
-
-export default App;

@@ -1,10 +1,11 @@
 import '../../global.css';
 import { AppRegistry } from 'react-native';
-import App from '../../App';
+import { createRootComponent } from '../../App';
 import { name as appName } from '../../app.json';
 import { createServices } from '../../src/createServices';
 import { createDeviceAdapters } from '../../src/device/createDeviceAdapters';
 import { createKeyValueStore } from '../../src/device/keyValueStore';
+import { splashScreen } from '../../src/device/splashScreen';
 import { createDevCommandGroups } from '../devCommands';
 import { createAdjustableTimeSource } from '../standIns/adjustableTimeSource';
 import { createLocalBilling } from '../standIns/localBilling';
@@ -25,12 +26,16 @@ function createDevAdapters() {
   };
 }
 
-AppRegistry.registerComponent(appName, () => {
+function openServices() {
   const adapters = createDevAdapters();
   const services = createServices(adapters);
   addDevMenuItems([
     ...createDevCommandGroups({ services, ...adapters }),
     INBOX_COMMAND_GROUP,
   ]);
-  return () => <App services={services} />;
-});
+  return services;
+}
+
+AppRegistry.registerComponent(appName, () =>
+  createRootComponent({ openServices, splashScreen }),
+);

@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { z } from 'zod';
 import { daySchema } from '../../protocol/fields';
 import { addDays, listDays } from '../rules/days';
@@ -19,11 +20,12 @@ export const PROMPTS_STATE = {
   defaultValue: { snoozeDayByStepId: {}, skipsSeenDay: null },
 };
 
+const listPastDays = memoizeOne(today =>
+  listDays(addDays(today, -REVIEW_WINDOW_DAYS), addDays(today, -1)),
+);
+
 export function getNextStep(store, now) {
-  const pastDays = listDays(
-    addDays(now.day, -REVIEW_WINDOW_DAYS),
-    addDays(now.day, -1),
-  );
+  const pastDays = listPastDays(now.day);
   const practice = getDailyPractice(
     store,
     now.day,

@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { getCurrentPlan, getSetupDay } from '../rules/ceiling';
 import { addDays, getEarlierDay } from '../rules/days';
 import {
@@ -57,8 +58,17 @@ export function getDaySavings(
   return computeDaySavings(store.getRecords('pricing'), day, stickCount);
 }
 
+// The next step reads this after every log, which rarely changes any of the three.
+const computeMemoizedGoalProgress = memoizeOne((goals, summary, pricings) =>
+  computeGoalProgress(goals, computeSavingsTotals(summary, pricings)),
+);
+
 export function getGoalProgress(store) {
-  return computeGoalProgress(store.getRecords('goal'), getSavingsTotals(store));
+  return computeMemoizedGoalProgress(
+    store.getRecords('goal'),
+    store.getSummary(),
+    store.getRecords('pricing'),
+  );
 }
 
 /** @returns `{ stickCount, day }` still to go, or null if today's savings are not in the goal's currency. */

@@ -1,6 +1,6 @@
 import { addDays, listDays } from '../rules/days';
-import { filterByKind } from '../rules/entries';
 import {
+  countStickCues,
   sortSkips,
   SUGGESTION_WINDOW_DAYS,
   suggestSkipCues,
@@ -12,13 +12,20 @@ export function getSkips(store) {
   return sortSkips(store.getRecords('skip'));
 }
 
+// The store keeps the array of an unchanged day, so a log recounts today alone.
+const cueCountsByDayRecords = new WeakMap();
+
+function getCueCounts(dayRecords) {
+  if (!cueCountsByDayRecords.has(dayRecords)) {
+    cueCountsByDayRecords.set(dayRecords, countStickCues(dayRecords));
+  }
+  return cueCountsByDayRecords.get(dayRecords);
+}
+
 export function getSkipSuggestions(store, today) {
-  const records = listDays(
-    addDays(today, 1 - SUGGESTION_WINDOW_DAYS),
-    today,
-  ).flatMap(day => store.getDayRecords(day));
+  const days = listDays(addDays(today, 1 - SUGGESTION_WINDOW_DAYS), today);
   return suggestSkipCues({
-    sticks: filterByKind(records, 'stickLog'),
+    dailyCounts: days.map(day => getCueCounts(store.getDayRecords(day))),
     skips: store.getRecords('skip'),
     triggers: getTriggers(store),
     mainTriggerIds: getProfile(store).mainTriggerIds,

@@ -26,3 +26,7 @@ export function listPromptedDays(store, now) {
     day => day >= setupDay && canConfirmDay(day, now),
   );
 }
+
+export function getStickCount(store, day) {
+  return store.getDayDigest(day).stickCount;
+}

@@ -1,3 +1,4 @@
+import { filterByKind } from './entries';
 import { compareByCreation } from './ordering';
 import { getTimeBlockId } from './timeBlocks';
 import { getMinuteOfDay } from './timestamps';
@@ -23,33 +24,59 @@ export function isSameCue(left, right) {
   );
 }
 
-function listFrequentCues(ids, minCount, createCue) {
-  return [...new Set(ids)]
-    .map(id => ({
-      ...createCue(id),
-      stickCount: ids.filter(other => other === id).length,
-    }))
-    .filter(({ stickCount }) => stickCount >= minCount)
+function countIds(ids) {
+  const countsById = new Map();
+  ids.forEach(id => countsById.set(id, (countsById.get(id) ?? 0) + 1));
+  return countsById;
+}
+
+/** The sticks of one day per trigger and per time block. */
+export function countStickCues(dayRecords) {
+  const sticks = filterByKind(dayRecords, 'stickLog');
+  return {
+    byTriggerId: countIds(sticks.map(stick => stick.triggerId)),
+    byTimeBlockId: countIds(
+      sticks
+        .filter(stick => stick.at !== null)
+        .map(stick => getTimeBlockId(getMinuteOfDay(stick.at))),
+    ),
+  };
+}
+
+function listFrequentCues(dailyCounts, minCount, createCue) {
+  const totalsById = new Map();
+  for (const countsById of dailyCounts) {
+    countsById.forEach((count, id) =>
+      totalsById.set(id, (totalsById.get(id) ?? 0) + count),
+    );
+  }
+  return [...totalsById]
+    .filter(([, stickCount]) => stickCount >= minCount)
+    .map(([id, stickCount]) => ({ ...createCue(id), stickCount }))
     .sort((left, right) => right.stickCount - left.stickCount);
 }
 
 /**
  * Cues from the user's logs, then from the setup triggers, without those that have a skip.
+ * @param dailyCounts One `countStickCues` result per day.
  * @returns Cues with a `stickCount`, which is null for a setup trigger.
  */
-export function suggestSkipCues({ sticks, skips, triggers, mainTriggerIds }) {
+export function suggestSkipCues({
+  dailyCounts,
+  skips,
+  triggers,
+  mainTriggerIds,
+}) {
   const isExistingTrigger = triggerId =>
     triggers.some(({ id }) => id === triggerId);
-  const triggerIds = sticks
-    .map(stick => stick.triggerId)
-    .filter(isExistingTrigger);
-  const timeBlockIds = sticks
-    .filter(stick => stick.at !== null)
-    .map(stick => getTimeBlockId(getMinuteOfDay(stick.at)));
   const cues = [
-    ...listFrequentCues(triggerIds, MIN_TRIGGER_STICK_COUNT, createTriggerCue),
     ...listFrequentCues(
-      timeBlockIds,
+      dailyCounts.map(counts => counts.byTriggerId),
+      MIN_TRIGGER_STICK_COUNT,
+      createTriggerCue,
+    ).filter(cue => isExistingTrigger(cue.triggerId)),
+    ...listFrequentCues(
+      dailyCounts.map(counts => counts.byTimeBlockId),
       MIN_TIME_BLOCK_STICK_COUNT,
       createTimeBlockCue,
     ),

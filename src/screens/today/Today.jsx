@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import TabScreen from '../../components/TabScreen';
 import { useServices } from '../../context/ServicesContext';
-import { UpdateTiming } from '../../context/UpdateTiming';
 import { useToday } from '../../context/useClock';
 import { useQuery } from '../../context/useQuery';
 import { getPlanStatus } from '../../queries/plan';
@@ -48,13 +47,13 @@ const Today = ({ navigation }) => {
       footer={<LogBar isSteppingDown={status.isSteppingDown} />}
     >
       <WeekStrip today={today} />
-      <UpdateTiming isDeferred={false}>
-        {status.isSteppingDown ? (
-          <CeilingCard today={today} status={status} />
-        ) : (
-          <StickFreeCard today={today} />
-        )}
-      </UpdateTiming>
+
+      {status.isSteppingDown ? (
+        <CeilingCard today={today} status={status} />
+      ) : (
+        <StickFreeCard today={today} />
+      )}
+
       <NextStep />
       <ConfirmPrompts />
       <LastLogRow today={today} />

@@ -20,7 +20,7 @@ export const FirstSkipStep = ({ answers, bindField }) => {
   const triggers = useQuery(getTriggers);
   const { value, onChange } = bindField('skipCue');
   const suggestions = suggestSkipCues({
-    sticks: [],
+    dailyCounts: [],
     skips: [],
     triggers,
     mainTriggerIds: answers.mainTriggerIds,

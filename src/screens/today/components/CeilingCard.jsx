@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { useServices } from '../../../context/ServicesContext';
-import { UpdateTiming } from '../../../context/UpdateTiming';
 import { useNow } from '../../../context/useClock';
 import { useQuery } from '../../../context/useQuery';
 import { getDayOverview } from '../../../queries/days';
@@ -12,6 +11,7 @@ import { getLastStickAt } from '../../../queries/today';
 import { getElapsedTime } from '../../../rules/timestamps';
 import CountRing from './CountRing';
 import OverMessage from './OverMessage';
+import TodayCount from './TodayCount';
 
 function getStandingKey({ stickCount, isOver }, ceiling) {
   if (stickCount > ceiling) {
@@ -58,7 +58,8 @@ const CeilingCard = ({ today, status: { ceiling, nextDrop } }) => {
     <Card>
       <View className="flex-row gap-4">
         <CountRing
-          count={stickCount}
+          count={<TodayCount today={today} />}
+          isCompact={stickCount >= 100}
           label={t('today.logged')}
           fraction={Math.min(1, stickCount / ceiling)}
           color={isOver ? 'warm' : 'primary'}
@@ -76,9 +77,9 @@ const CeilingCard = ({ today, status: { ceiling, nextDrop } }) => {
               difference: Math.abs(ceiling - stickCount),
             })}
           </AppText>
-          <UpdateTiming isDeferred>
-            <TimeSinceLastStick />
-          </UpdateTiming>
+
+          <TimeSinceLastStick />
+
           <NextDrop drop={nextDrop} today={today} />
         </View>
       </View>

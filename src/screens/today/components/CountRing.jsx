@@ -21,7 +21,7 @@ const CountRing = ({
   label,
   fraction,
   color = 'primary',
-  isCompact = count >= 100,
+  isCompact,
   testID,
 }) => {
   const { colors } = useTheme();

@@ -11,6 +11,7 @@ import { getDayOverview } from '../../../queries/days';
 import { getStreaks } from '../../../queries/plan';
 import CountRing from './CountRing';
 import OverMessage from './OverMessage';
+import TodayCount from './TodayCount';
 
 /** Today's card at a ceiling of zero. It leads with the total of stick-free days, which a slip does not lower. */
 const StickFreeCard = ({ today }) => {
@@ -50,7 +51,7 @@ const StickFreeCard = ({ today }) => {
           testID="today-cravings"
         />
         <Stat
-          value={stickCount}
+          value={<TodayCount today={today} />}
           label={t('today.sticksToday', { count: stickCount })}
           testID="today-count"
         />
