@@ -30,15 +30,23 @@ function defineEntryKind(fields) {
   };
 }
 
-function hasPositiveLineLength({ heldLine, quitDate }) {
-  const millisecondsPerDay = 86_400_000;
+// Holds can extend a plan past 180 days. The bound keeps a damaged date from stalling the charts.
+const MAX_PLAN_SPAN_DAYS = 20 * 366;
+
+function countDaysToQuit(startDate, { quitDate }) {
+  return (Date.parse(quitDate) - Date.parse(startDate)) / 86_400_000;
+}
+
+function hasPositiveLineLength(plan) {
   return (
-    Date.parse(quitDate) - Date.parse(heldLine.startDate) >
-    heldLine.shiftDays * millisecondsPerDay
+    countDaysToQuit(plan.heldLine.startDate, plan) > plan.heldLine.shiftDays
   );
 }
 
 function isConsistentPlan(plan) {
+  if (Math.abs(countDaysToQuit(plan.startDate, plan)) > MAX_PLAN_SPAN_DAYS) {
+    return false;
+  }
   if (plan.mode !== 'gradual') {
     return (
       plan.quitDate <= plan.startDate &&

@@ -93,6 +93,14 @@ test.each([
   ['an unknown field', { ...STICK, reason: 'x' }, 'reason'],
   ['a day that differs from its time', { ...STICK, day: '2027-01-11' }, 'day'],
   ['a tombstone with content', { ...STICK, deletedAt: 5 }, 'triggerId'],
+  [
+    'a plan of 7,000 years',
+    {
+      ...createTestApp({ history: {} }).store.getRecords('plan')[0],
+      quitDate: '9027-01-01',
+    },
+    'quitDate',
+  ],
   ['null', null, 'kind'],
 ])('the allow-list rejects %s', (_description, record, expectedText) => {
   expect(findSyncedRecordError(record)).toContain(expectedText);

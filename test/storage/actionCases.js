@@ -1,5 +1,6 @@
 import { getPricing } from '../../src/queries/savings';
 import { createCountAnswer, SKIPPED_ANSWER } from '../../src/rules/dayReview';
+import { PRACTICES } from '../../src/rules/practices';
 import { createTriggerCue } from '../../src/rules/skips';
 import { getRelativeDay } from '../support/readers';
 import {
@@ -10,6 +11,18 @@ import {
 
 const STOPPED_FIELDS = { mode: 'stopped', daysSinceStop: '14' };
 const SKIP = { cue: createTriggerCue('coffee'), actionId: 'walk' };
+
+const DIARY_VALUES = {
+  kind: 'stickLog',
+  day: '2026-12-31',
+  time: '2026-12-31T23:50:00.000+01:00',
+  triggerId: null,
+};
+
+async function buyLifetime(app) {
+  await app.actions.purchaseProduct('lifetime');
+  return [];
+}
 
 function startFinishedSos(app) {
   const { session } = app.actions.startSos().value;
@@ -79,4 +92,28 @@ export const HISTORY_CASES = {
     { intensity: 1, mood: 2, confidence: 3, note: 'Fine' },
   ],
   skipCheckIn: () => [],
+  renameTrigger: app => [app.actions.addTrigger('Tea').value, 'Green tea'],
+  removeTrigger: app => [app.actions.addTrigger('Tea').value],
+  addDiaryEntry: () => [DIARY_VALUES],
+  updateDiaryEntry: app => [app.actions.logStick().value, DIARY_VALUES],
+  removeDiaryEntry: app => [app.actions.logStick().value],
+  completePractice: () => [PRACTICES[0].id],
+  purchaseProduct: () => ['lifetime'],
+  restorePurchase: buyLifetime,
+  refreshEntitlement: buyLifetime,
 };
+
+/** These make many commits or none. test/data/ and test/sync/ interrupt the ones that write. */
+export const MULTI_COMMIT_ACTIONS = [
+  'restoreBackup',
+  'readBackup',
+  'exportRecords',
+  'deleteLocalData',
+  'requestLoginCode',
+  'signIn',
+  'signOut',
+  'deleteAccount',
+  'syncRecords',
+  'choosePlan',
+  'dismissSyncBanner',
+];

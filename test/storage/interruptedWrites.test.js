@@ -1,9 +1,15 @@
 import { createRandom } from '../../dev/samples/random';
+import { createLocalBilling } from '../../dev/standIns/localBilling';
+import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
 import { createFaultyKeyValueStore } from '../support/faultyKeyValueStore';
 import { readAllRecords } from '../support/readers';
 import { recountSummary } from '../support/recount';
 import { createTestApp } from '../support/testApp';
-import { FRESH_INSTALL_CASES, HISTORY_CASES } from './actionCases';
+import {
+  FRESH_INSTALL_CASES,
+  HISTORY_CASES,
+  MULTI_COMMIT_ACTIONS,
+} from './actionCases';
 
 // The history crosses a year boundary, so that every level of the summary tree has siblings.
 const HISTORY = {
@@ -25,10 +31,14 @@ const CASES = [
 
 async function runAction({ actionName, prepare, history }, allowedWriteCount) {
   const keyValueStore = createFaultyKeyValueStore();
+  const billing = createLocalBilling({
+    devStore: createMemoryKeyValueStore(),
+    timeSource: { getInstant: () => 0 },
+  });
   const app = createTestApp({
     keyValueStore,
     history,
-    adapters: { createId: createRandom(42).createId },
+    adapters: { createId: createRandom(42).createId, billing },
   });
   const parameters = await prepare(app);
   const recordsBefore = readAllRecords(app);
@@ -50,6 +60,16 @@ async function runWithEachInterruption(actionCase) {
   expect(runs.length).toBeGreaterThan(0);
   return runs.map(run => ({ ...run, recordsAfter }));
 }
+
+test('every action has a case', () => {
+  const coveredNames = [
+    ...CASES.map(({ actionName }) => actionName),
+    ...MULTI_COMMIT_ACTIONS,
+  ];
+  expect(coveredNames.sort()).toEqual(
+    Object.keys(createTestApp().actions).sort(),
+  );
+});
 
 describe.each(CASES)('$actionName', actionCase => {
   test('stopped after any write, it is applied whole or not at all at the next launch', async () => {
