@@ -43,6 +43,7 @@ const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
   '@react-native-community/netinfo',
+  '@sayem314/react-native-keep-awake',
   'react-native-bootsplash',
   'react-native-device-info',
   'react-native-get-random-values',
@@ -102,9 +103,17 @@ module.exports = {
   plugins: ['import'],
   env: { es2022: true },
   ignorePatterns: ['build/', 'android/', 'ios/', '!.*.js', '!.ci'],
-  settings: { 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
+  settings: {
+    'import/extensions': ['.js', '.jsx'],
+    'import/ignore': ['node_modules'],
+    'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+  },
   rules: {
     'import/no-restricted-paths': ['error', { zones: importZones }],
+    // There is no type checker to catch a wrong import.
+    'import/named': 'error',
+    'import/default': 'error',
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [

@@ -6,7 +6,7 @@ function countMinutesForward(fromMinute, toMinute) {
 }
 
 /** Waking hours may cross midnight. */
-export function countWakingMinutes({ wakeMinute, sleepMinute }) {
+function countWakingMinutes({ wakeMinute, sleepMinute }) {
   return countMinutesForward(wakeMinute, sleepMinute);
 }
 

@@ -5,9 +5,9 @@ import { findLatestEntry } from './entries';
 import { findMatchingSkip } from './skips';
 import { getInstant, getMinuteOfDay } from './timestamps';
 
-export const SOS_DURATION_MS = RANGES.sosDurationSec.max * 1000;
-export const INHALE_MS = 4000;
-export const EXHALE_MS = 6000;
+const SOS_DURATION_MS = RANGES.sosDurationSec.max * 1000;
+const INHALE_MS = 4000;
+const EXHALE_MS = 6000;
 const ACTION_DELAY_MS = 60_000;
 const CRAVING_WINDOW_MS = 10 * millisecondsInMinute;
 const RESUME_WINDOW_MS = 30 * millisecondsInMinute;

@@ -4,7 +4,7 @@ import { acceptInput, rejectInput } from './input/result';
 import { compareByCreation } from './ordering';
 
 /** Presets are constants, not records, so every phone has exactly these seven. */
-export const PRESET_TRIGGER_IDS = [
+const PRESET_TRIGGER_IDS = [
   'stress',
   'coffee',
   'afterMeal',

@@ -8,7 +8,7 @@ export function updateAccount(store, fields, changes) {
   });
 }
 
-export class RunCancelledError extends Error {
+class RunCancelledError extends Error {
   constructor() {
     super('The account state changed or sync stopped during the run');
     this.name = 'RunCancelledError';

@@ -30,7 +30,7 @@ export function parseReason(text) {
   return parseText(text, { maxLength: MAX_LENGTHS.reason, multiline: true });
 }
 
-export function parseNote(text) {
+function parseNote(text) {
   return parseText(text, { maxLength: MAX_LENGTHS.note, multiline: true });
 }
 

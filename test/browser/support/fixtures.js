@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createAppDriver } from './appDriver';
 
 /** @returns An array that collects page errors, console errors and requests to other hosts. */
-export function collectPageProblems(page) {
+function collectPageProblems(page) {
   const problems = [];
   page.on('pageerror', error => problems.push(`Page error: ${error.stack}`));
   page.on('console', message => {

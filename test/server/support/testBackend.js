@@ -19,7 +19,7 @@ const FAULT_HANDLERS = {
 };
 
 // Every test calls from 127.0.0.1.
-export const RATE_LIMITS_WITHOUT_CALLER = Object.fromEntries(
+const RATE_LIMITS_WITHOUT_CALLER = Object.fromEntries(
   Object.entries(RATE_LIMITS).map(([action, limits]) => [
     action,
     limits.filter(({ scope }) => scope !== 'caller'),

@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
-import {
-  getDayAccessibilityLabel,
-  hasKnownCount,
-} from '../../../components/calendar/dayAppearance';
+import { getDayAccessibilityLabel } from '../../../components/calendar/dayAppearance';
 import SplitRow from '../../../components/SplitRow';
 import Touchable from '../../../components/Touchable';
 import { useServices } from '../../../context/ServicesContext';
 import { useToday } from '../../../context/useClock';
 import { useQuery } from '../../../context/useQuery';
 import { getDayOverview } from '../../../queries/days';
+import { hasKnownCount } from '../../../rules/dayDigest';
 import { getDayLabel } from '../dayLabel';
 
 const DayHeader = ({ day }) => {
