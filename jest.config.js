@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify',
+  '@sayem314',
   '@fortawesome',
   '@notifee',
   '@dr.pogodin',

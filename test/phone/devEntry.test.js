@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DevSettings } from 'react-native';
 import { SAMPLE_HISTORIES } from '../../dev/samples/sampleHistories';
 import { pressDevMenuItem } from './support/nativeEvents';
@@ -23,7 +23,9 @@ test('lists every sample history in the dev menu', async () => {
 test('advances the clock from the dev menu', async () => {
   await launchApp({ history });
   pressDevMenuItem('Clock: +1 day');
-  expect(screen.getByTestId('today-count')).toHaveTextContent('0');
+  await waitFor(() =>
+    expect(screen.getByTestId('today-count')).toHaveTextContent('0'),
+  );
 });
 
 test('keeps the clock offset after a relaunch', async () => {

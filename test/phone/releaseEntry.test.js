@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { COLORS } from '../../src/constants/tokens';
 import { deviceState } from './support/deviceState';
@@ -48,7 +48,7 @@ test('shows a notice and keeps the count when the disk is full', async () => {
   await launchApp({ history });
   deviceState.isDiskFull = true;
   await pressByTestId('log-stick');
-  expect(screen.getByTestId('notice')).toBeOnTheScreen();
+  expect(await screen.findByTestId('notice')).toBeOnTheScreen();
   expect(screen.getByTestId('today-count')).toHaveTextContent('3');
 });
 
@@ -57,7 +57,9 @@ test('shows the next day on foreground in a time zone past midnight', async () =
   setAppState('background');
   deviceState.timeZone = 'Pacific/Kiritimati';
   setAppState('active');
-  expect(screen.getByTestId('today-count')).toHaveTextContent('0');
+  await waitFor(() =>
+    expect(screen.getByTestId('today-count')).toHaveTextContent('0'),
+  );
 });
 
 test.each(['light', 'dark'])(
