@@ -59,3 +59,22 @@ export function getLaterDay(left, right) {
 export function clampMonth(month, { min, max }) {
   return getLaterDay(min, getEarlierDay(month, max));
 }
+
+/** The weeks, Monday to Sunday, that overlap `month`. */
+export function listWeeksOfMonth(month) {
+  const firstDay = `${month}-01`;
+  const daysSinceMonday = (new Date(firstDay).getUTCDay() + 6) % 7;
+  const weeks = [];
+  for (
+    let monday = addDays(firstDay, -daysSinceMonday);
+    monday <= getLastDayOfMonth(month);
+    monday = addDays(monday, 7)
+  ) {
+    weeks.push(listDays(monday, addDays(monday, 6)));
+  }
+  return weeks;
+}
+
+export function getYearOfMonth(month) {
+  return month.slice(0, 4);
+}

@@ -1,26 +1,19 @@
 import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 import { useServices } from '../../context/ServicesContext';
 import { useToday } from '../../context/useClock';
-import { listDays } from '../../rules/days';
+import { getMonthOfDay, listWeeksOfMonth } from '../../rules/days';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 import DayCircle from './DayCircle';
 import MonthSwitcher from './MonthSwitcher';
 
-const MONDAY = 1;
-const MONDAY_TO_SUNDAY = listDays('2024-01-01', '2024-01-07');
-// No colors here: the library caches its theme at mount.
-const CALENDAR_THEME = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 1,
-};
+const CELL_CLASS_NAME = 'h-12 flex-1 items-center justify-center';
 
-const WeekdayHeader = () => {
+const WeekdayHeader = ({ week }) => {
   const { formatter } = useServices();
   return (
     <View aria-hidden className="flex-row py-1">
-      {MONDAY_TO_SUNDAY.map(day => (
+      {week.map(day => (
         <AppText
           key={day}
           variant="gridLabel"
@@ -34,28 +27,27 @@ const WeekdayHeader = () => {
   );
 };
 
-const CalendarDay = ({ date, marking, onPress }) => {
-  const today = useToday();
+const CalendarDay = ({ day, mark, isToday, onSelect }) => {
   const circle = (
     <DayCircle
-      text={date.day}
-      tone={marking?.tone ?? 'unavailable'}
-      isToday={date.dateString === today}
+      text={Number(day.slice(-2))}
+      tone={mark?.tone ?? 'unavailable'}
+      isToday={isToday}
     />
   );
-  if (!marking) {
+  if (!mark) {
     return (
-      <View aria-hidden className="h-12 w-full items-center justify-center">
+      <View aria-hidden className={CELL_CLASS_NAME}>
         {circle}
       </View>
     );
   }
   return (
     <Touchable
-      aria-label={marking.label}
-      className="h-12 w-full items-center justify-center"
-      onPress={() => onPress(date)}
-      testID={`calendar-${date.dateString}`}
+      aria-label={mark.label}
+      className={CELL_CLASS_NAME}
+      onPress={() => onSelect(day)}
+      testID={`calendar-${day}`}
     >
       {circle}
     </Touchable>
@@ -70,22 +62,37 @@ const MonthCalendar = ({
   marksByDay,
   onSelectDay,
   children,
-}) => (
-  <View className="rounded-card bg-card p-1.5">
-    <MonthSwitcher month={month} range={monthRange} onChange={onChangeMonth} />
-    <Calendar
-      key={month}
-      current={`${month}-01`}
-      firstDay={MONDAY}
-      hideExtraDays
-      theme={CALENDAR_THEME}
-      customHeader={WeekdayHeader}
-      dayComponent={CalendarDay}
-      markedDates={marksByDay}
-      onDayPress={date => onSelectDay(date.dateString)}
-    />
-    {children}
-  </View>
-);
+}) => {
+  const today = useToday();
+  const weeks = listWeeksOfMonth(month);
+  const renderDay = day =>
+    getMonthOfDay(day) === month ? (
+      <CalendarDay
+        key={day}
+        day={day}
+        mark={marksByDay[day]}
+        isToday={day === today}
+        onSelect={onSelectDay}
+      />
+    ) : (
+      <View key={day} className={CELL_CLASS_NAME} />
+    );
+  return (
+    <View className="gap-0.5 rounded-card bg-card p-1.5">
+      <MonthSwitcher
+        month={month}
+        range={monthRange}
+        onChange={onChangeMonth}
+      />
+      <WeekdayHeader week={weeks[0]} />
+      {weeks.map(week => (
+        <View key={week[0]} className="flex-row">
+          {week.map(renderDay)}
+        </View>
+      ))}
+      {children}
+    </View>
+  );
+};
 
 export default MonthCalendar;

@@ -9,12 +9,18 @@ import { useServices } from '../../context/ServicesContext';
 import { addMonths, clampMonth } from '../../rules/days';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import { useChangeAnnouncement } from '../useAnnouncement';
 
 /** Moves `month` within `range`. A range of over a year also gets year buttons. */
 const MonthSwitcher = ({ month, range, onChange }) => {
   const { t } = useTranslation();
   const { formatter } = useServices();
   const hasYearButtons = addMonths(range.min, monthsInYear) < range.max;
+  const title = formatter.formatDay(
+    month,
+    hasYearButtons ? 'shortMonthYear' : 'monthYear',
+  );
+  useChangeAnnouncement(title);
 
   const renderButton = (icon, name, monthCount) => {
     const targetMonth = clampMonth(addMonths(month, monthCount), range);
@@ -36,13 +42,10 @@ const MonthSwitcher = ({ month, range, onChange }) => {
       <AppText
         variant="button"
         role="heading"
-        aria-live="polite"
+
         className="flex-1 text-center"
       >
-        {formatter.formatDay(
-          month,
-          hasYearButtons ? 'shortMonthYear' : 'monthYear',
-        )}
+        {title}
       </AppText>
       {renderButton(faChevronRight, 'nextMonth', 1)}
       {hasYearButtons && renderButton(faAnglesRight, 'nextYear', monthsInYear)}
