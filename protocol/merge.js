@@ -43,6 +43,10 @@ export function isTombstone(record) {
   return record.deletedAt !== null;
 }
 
+export function omitTombstones(records = []) {
+  return records.filter(record => !isTombstone(record));
+}
+
 /** Keeps the identity of `record` and the day that locates it, and no content. */
 export function createTombstone(record, updatedAt) {
   return {

@@ -45,8 +45,8 @@ export function createServices(adapters) {
       adapters.lifecycle.subscribeToForeground(clock.refreshNow),
       startMilestoneListener(context),
       startEntitlementListener(context),
-      context.reminders.start(),
-      context.sync.start(),
+      context.reminders.startReminders(),
+      context.sync.startSync(),
     ];
     return () => stopFunctions.forEach(stop => stop());
   }

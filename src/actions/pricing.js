@@ -1,35 +1,17 @@
 import { canCorrectCurrency } from '../queries/pricing';
-import { getPricing } from '../queries/savings';
-
-function hasSameValues(pricing, values) {
-  return Object.entries(values).every(
-    ([name, value]) => pricing[name] === value,
-  );
-}
+import { createPricingChange, hasSameValues } from '../rules/pricing';
 
 /** @param values `{ baselineDaily, packSize, packPrice, currency }` */
 export function changePricingFromToday({ store, clock, createId }, values) {
-  const now = clock.createEventMoment();
-  const current = getPricing(store, now.day);
-  if (hasSameValues(current, values)) {
-    return;
-  }
-  // The first pricing also covers the days before setup, so it is never replaced.
-  const replacesCurrent =
-    current.startDate === now.day && current !== store.getRecords('pricing')[0];
-  // After westward travel on the setup day, today precedes the first pricing.
-  const startDate = current.startDate > now.day ? current.startDate : now.day;
-  store.commit({
-    save: [
-      {
-        ...current,
-        ...values,
-        id: replacesCurrent ? current.id : createId(),
-        createdAt: now.timestamp,
-        startDate,
-      },
-    ],
+  const pricing = createPricingChange({
+    pricings: store.getRecords('pricing'),
+    values,
+    now: clock.createEventMoment(),
+    id: createId(),
   });
+  if (pricing) {
+    store.commit({ save: [pricing] });
+  }
 }
 
 export function correctPricing({ store }, id, values) {

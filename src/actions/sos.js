@@ -86,6 +86,6 @@ export function saveCheckIn(
   haptics.playSuccess();
 }
 
-export function skipCheckIn({ store }) {
+export function closeCheckIn({ store }) {
   store.commit({ states: [[ACTIVE_SOS_STATE, null]] });
 }

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import AppText from './AppText';
 import Button from './Button';
 import { useAnnouncement } from './useAnnouncement';
@@ -16,6 +17,9 @@ const ConfirmDialog = ({
   onCancel,
 }) => {
   const { t } = useTranslation();
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
   useAnnouncement(title);
   useHardwareBack(onCancel);
   return (

@@ -1,7 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
-import AppText from './AppText';
 import Icon from './Icon';
+import RowText from './RowText';
 import Touchable from './Touchable';
 
 /** A row in a `RowGroup`. With `onPress` it is a button with a chevron. */
@@ -24,23 +24,12 @@ const ListRow = ({
       {icon && (
         <Icon icon={icon} color={color === 'text' ? 'primary' : color} />
       )}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText weight="bold" color={color} className="shrink">
-            {label}
-          </AppText>
-          {value ? (
-            <AppText color="muted" className="shrink">
-              {value}
-            </AppText>
-          ) : null}
-        </View>
-        {description ? (
-          <AppText variant="small" color="muted">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowText
+        label={label}
+        value={value}
+        description={description}
+        color={color}
+      />
       {onPress && <Icon icon={faChevronRight} size={14} color="muted" />}
     </Container>
   );

@@ -1,7 +1,7 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { View } from 'react-native';
-import AppText from './AppText';
 import Icon from './Icon';
+import RowText from './RowText';
 import Touchable from './Touchable';
 
 /** A card-sized choice. @param role `radio` (default) or `checkbox`. */
@@ -23,14 +23,7 @@ const OptionRow = ({
     >
       {selected && <Icon icon={faCheck} size={12} color="onPrimary" />}
     </View>
-    <View className="flex-1">
-      <AppText weight="bold">{label}</AppText>
-      {description ? (
-        <AppText variant="small" color="muted">
-          {description}
-        </AppText>
-      ) : null}
-    </View>
+    <RowText label={label} description={description} />
   </Touchable>
 );
 

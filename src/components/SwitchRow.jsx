@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import AppText from './AppText';
+import RowText from './RowText';
 import Touchable from './Touchable';
 
 /** The whole row is the switch, because the platform switch is under 44 points high. */
@@ -11,14 +11,7 @@ const SwitchRow = ({ label, description, value, onChange, testID }) => (
     onPress={() => onChange(!value)}
     testID={testID}
   >
-    <View className="flex-1">
-      <AppText weight="bold">{label}</AppText>
-      {description ? (
-        <AppText variant="small" color="muted">
-          {description}
-        </AppText>
-      ) : null}
-    </View>
+    <RowText label={label} description={description} />
     <View
       className={`h-8 w-[52px] justify-center rounded-full border-2 px-0.5 ${value ? 'items-end border-primary bg-primary' : 'items-start border-muted bg-soft'}`}
     >

@@ -12,11 +12,10 @@ const TabScreen = ({
   titleTestID,
   action,
   footer,
-  dialog,
   children,
   testID,
 }) => (
-  <ScreenFrame className="bg-page" dialog={dialog} testID={testID}>
+  <ScreenFrame className="bg-page" testID={testID}>
     <NoticeBanner />
     <ScrollBody>
       <View className="flex-row items-center gap-3 pt-1">

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { TEXT_VARIANTS } from '../constants/tokens';
 import { useTheme } from '../context/ThemeContext';
 import AppText from './AppText';
@@ -45,6 +45,8 @@ const TextField = ({
           maxFontSizeMultiplier={TEXT_VARIANTS.input.maxScale}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
+          // On Android this color would be an opaque highlight.
+          selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
           keyboardAppearance={scheme}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

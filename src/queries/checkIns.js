@@ -1,12 +1,9 @@
 import { monthsInYear } from 'date-fns/constants';
-import {
-  computeRatingAverages,
-  getYearOfMonth,
-  summarizeCheckIns,
-} from '../rules/checkIns';
+import { computeRatingAverages, summarizeCheckIns } from '../rules/checkIns';
 import { EMPTY_DAY_DIGEST } from '../rules/dayDigest';
 import {
   addMonths,
+  getYearOfMonth,
   getEarlierDay,
   getMonthOfDay,
   listDaysOfMonth,

@@ -1,4 +1,4 @@
-import { compareVersions, isTombstone } from '../../protocol/merge';
+import { compareVersions, omitTombstones } from '../../protocol/merge';
 import { getCurrentPlan, getSetupDay, sortPlans } from '../rules/ceiling';
 import {
   hasSetupConflict,
@@ -9,8 +9,6 @@ import { findLatestDays } from './history';
 import { listSetupCountedDays } from './milestones';
 
 function createBackupReader({ recordsByKind, recordsByDay }) {
-  const omitTombstones = (records = []) =>
-    records.filter(record => !isTombstone(record));
   return {
     getRecords: kind => omitTombstones(recordsByKind.get(kind)),
     getDayRecords: day => omitTombstones(recordsByDay.get(day)),

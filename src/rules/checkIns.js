@@ -25,6 +25,3 @@ export function summarizeCheckIns(summary) {
 }
 
 /** @returns `YYYY`, the period of the year view that contains `month`. */
-export function getYearOfMonth(month) {
-  return month.slice(0, 4);
-}

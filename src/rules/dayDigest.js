@@ -7,7 +7,6 @@ export const EMPTY_DAY_DIGEST = Object.freeze({
   untimedStickCount: 0,
   lastStickAt: null,
   cravingCount: 0,
-  sosCount: 0,
   completedSosCount: 0,
   practiceCount: 0,
   checkInCount: 0,
@@ -42,7 +41,6 @@ export function createDayDigest(records, hasPendingRecords = false) {
         digest.cravingCount += 1;
         break;
       case 'sosSession':
-        digest.sosCount += 1;
         digest.completedSosCount += Number(record.completed);
         break;
       case 'practiceCompletion':

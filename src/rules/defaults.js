@@ -14,6 +14,8 @@ export const DEFAULT_PROFILE = Object.freeze({
   sleepMinute: 23 * 60,
 });
 
+export const THEME_SETTINGS = ['system', 'light', 'dark'];
+
 export const DEFAULT_SETTINGS = Object.freeze({
   kind: 'settings',
   id: 'settings',

@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import { millisecondsInMinute } from 'date-fns/constants';
 import {
   createTimestamp,
@@ -6,18 +5,17 @@ import {
   getMinuteOfDay,
   toTimeText,
 } from './timestamps';
+import { getWallClockInstant } from './timeZones';
 
 const OFFSET_INDEX = 'YYYY-MM-DDTHH:mm:ss.SSS'.length;
 
 /** The timestamp of a wall-clock time, with the UTC offset that `timeZone` had at that time. */
 export function createLocalTimestamp(day, minuteOfDay, timeZone) {
-  const toInstant = offsetMinutes =>
-    Date.parse(day) + (minuteOfDay - offsetMinutes) * millisecondsInMinute;
-  const refineOffset = offsetMinutes =>
-    tzOffset(timeZone, new Date(toInstant(offsetMinutes)));
-  // The first estimate can fall on the other side of a clock change.
-  const offsetMinutes = refineOffset(refineOffset(0));
-  return createTimestamp(toInstant(offsetMinutes), offsetMinutes);
+  const instant = getWallClockInstant(day, minuteOfDay, timeZone);
+  // Derived from the instant, so that a time which a clock change skipped reads as it was typed.
+  const offsetMinutes =
+    minuteOfDay + (Date.parse(day) - instant) / millisecondsInMinute;
+  return createTimestamp(instant, offsetMinutes);
 }
 
 /** Keeps the UTC offset of `timestamp`. An unchanged minute also keeps its seconds, and so the order of entries. */

@@ -1,4 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
+import { getNextUpdatedAt } from '../../protocol/merge';
 import { computeGoalProgress } from './goals';
 
 const ZERO_DAY_TARGETS = [1, 3, 7, 30, 90];
@@ -63,9 +64,19 @@ export function findNextZeroDayMilestone(awards, counts) {
  * the merge rule keeps the earliest award on every phone, in any order of arrival. It is far below
  * any real instant, so a tombstone outranks it.
  */
-export function getFirstAwardVersion(instant) {
+function getFirstAwardVersion(instant) {
   return Math.max(
     0,
     Math.floor((AWARD_HORIZON - instant) / millisecondsInSecond),
   );
+}
+
+export function getAwardVersion({ tombstone, isLocalChange, instant }) {
+  if (!tombstone) {
+    return getFirstAwardVersion(instant);
+  }
+  // The lowest version above the tombstone, so that an original still in transit replaces it.
+  return isLocalChange
+    ? getNextUpdatedAt(tombstone, instant)
+    : tombstone.updatedAt + 1;
 }

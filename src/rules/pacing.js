@@ -33,7 +33,7 @@ function isGapPastBedtime({ wakingHours, start, end, now }) {
   );
 }
 
-/** @returns `{ gapMinutes, endMinute, isPastBedtime }` while the gap after the last stick runs, otherwise null. */
+/** @returns `{ endMinute, isPastBedtime }` while the gap after the last stick runs, otherwise null. */
 export function findRunningGap({ wakingHours, ceiling, lastStickAt, now }) {
   if (ceiling === 0 || lastStickAt === null) {
     return null;
@@ -52,7 +52,6 @@ export function findRunningGap({ wakingHours, ceiling, lastStickAt, now }) {
     return null;
   }
   return {
-    gapMinutes,
     endMinute: end.minuteOfDay,
     isPastBedtime: isGapPastBedtime({ wakingHours, start, end, now }),
   };

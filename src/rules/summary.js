@@ -1,5 +1,6 @@
 import { findPlanForDay, isDayOver } from './ceiling';
 import { toEpochDay } from './days';
+import { countDiaryEntries } from './diary';
 import { countAvoidedSticks, findPricingForDay } from './pricing';
 
 /** Fields that add up across periods. */
@@ -11,7 +12,6 @@ export const SUMMARY_COUNTERS = [
   'stickDayCount',
   'diaryDayCount',
   'pendingDayCount',
-  'sosCount',
   'completedSosCount',
   'practiceCount',
   'checkInCount',
@@ -33,11 +33,8 @@ export function summarizeDay(day, digest, { plans, pricings }) {
     setupCountedDayCount: Number(digest.countedAtSetup),
     answeredPlanDayCount: Number(hasPlan && digest.status !== 'open'),
     stickDayCount: Number(digest.stickCount > 0),
-    diaryDayCount: Number(
-      digest.stickCount + digest.cravingCount + digest.checkInCount > 0,
-    ),
+    diaryDayCount: Number(countDiaryEntries(digest) > 0),
     pendingDayCount: Number(digest.hasPendingRecords),
-    sosCount: digest.sosCount,
     completedSosCount: digest.completedSosCount,
     practiceCount: digest.practiceCount,
     checkInCount: digest.checkInCount,

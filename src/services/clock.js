@@ -1,6 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createMoment } from '../rules/timestamps';
+import { getOffsetMinutes } from '../rules/timeZones';
 import { createObservable } from '../utils/emitter';
 
 /**
@@ -14,25 +14,9 @@ export function createClock({ getInstant, getTimeZone }) {
   function getMomentAt(instant) {
     const timeZone = getTimeZone();
     return {
-      ...createMoment(instant, tzOffset(timeZone, new Date(instant))),
+      ...createMoment(instant, getOffsetMinutes(timeZone, instant)),
       timeZone,
     };
-  }
-
-  /** A wall-clock time that a clock change skips moves forward. One that it repeats is the first of the two. */
-  function getInstantAt(day, minuteOfDay) {
-    const timeZone = getTimeZone();
-    const getOffsetMs = instant =>
-      tzOffset(timeZone, new Date(instant)) * millisecondsInMinute;
-    const wallClock = Date.parse(day) + minuteOfDay * millisecondsInMinute;
-    const candidates = [-millisecondsInDay, millisecondsInDay].map(
-      shiftMs => wallClock - getOffsetMs(wallClock + shiftMs),
-    );
-    return (
-      candidates.find(
-        instant => instant + getOffsetMs(instant) === wallClock,
-      ) ?? candidates[0]
-    );
   }
 
   function getNow() {
@@ -73,7 +57,6 @@ export function createClock({ getInstant, getTimeZone }) {
 
   return {
     getInstant,
-    getInstantAt,
     getNow,
     getMomentAt,
     createEventMoment,

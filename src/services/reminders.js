@@ -1,6 +1,7 @@
 import i18n from '../localization/i18n';
 import { getReminderBasis } from '../queries/reminders';
 import { listReminderOccurrences } from '../rules/reminders';
+import { getWallClockInstant } from '../rules/timeZones';
 import { createObservable } from '../utils/emitter';
 
 /**
@@ -32,7 +33,7 @@ export function createReminders({ store, clock, lifecycle, notifications }) {
         title: i18n.t(`reminders.notifications.${reminderId}.title`),
         body: i18n.t(`reminders.notifications.${reminderId}.body`),
         data: { reminderId, day },
-        instant: clock.getInstantAt(deliveryDay, minuteOfDay),
+        instant: getWallClockInstant(deliveryDay, minuteOfDay, now.timeZone),
       }))
       .filter(({ instant }) => instant > now.instant);
   }
@@ -76,7 +77,7 @@ export function createReminders({ store, clock, lifecycle, notifications }) {
   }
 
   /** @returns A function that stops the listeners. */
-  function start() {
+  function startReminders() {
     enqueueTask(notifications.loadLaunchPress);
     lastScheduleKey = null;
     renewScheduleIfChanged();
@@ -101,5 +102,5 @@ export function createReminders({ store, clock, lifecycle, notifications }) {
     });
   }
 
-  return { permission, start, requestPermission, cancelAll };
+  return { permission, startReminders, requestPermission, cancelAll };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daySchema } from '../../protocol/fields';
-import { isTombstone } from '../../protocol/merge';
+import { omitTombstones } from '../../protocol/merge';
 import { getCollectionKey, getDayKey } from './keys';
 import { findStoredRecordError } from './localKinds';
 
@@ -34,5 +34,5 @@ export function listAllRecords(bucket) {
 }
 
 export function listLiveRecords(bucket) {
-  return listAllRecords(bucket).filter(record => !isTombstone(record));
+  return omitTombstones(listAllRecords(bucket));
 }

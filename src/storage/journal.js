@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { attemptRepeatableWrite, StoreWriteError } from './errors';
 import { findQuarantineKey, JOURNAL_KEY } from './keys';
-import { parseStoredValue } from './parseStoredValue';
+import { parseJsonWithSchema } from '../utils/parseJsonWithSchema';
 
 const journalSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
 
@@ -11,7 +11,7 @@ function readUnappliedWrites(keyValueStore) {
     return new Map();
   }
   return new Map(
-    parseStoredValue(text, journalSchema) ?? [
+    parseJsonWithSchema(text, journalSchema) ?? [
       [findQuarantineKey(JOURNAL_KEY, keyValueStore.getString), text],
     ],
   );

@@ -10,6 +10,7 @@ import {
 import { MAX_LENGTHS, RANGES } from '../../protocol/limits';
 import { SYNCED_KINDS } from '../../protocol/records';
 import { createRecordValidator } from '../../protocol/recordValidator';
+import { THEME_SETTINGS } from '../rules/defaults';
 
 const minuteOfDaySchema = createRangeSchema(RANGES.minuteOfDay);
 
@@ -34,7 +35,7 @@ const LOCAL_KINDS = {
   settings: {
     fields: {
       id: z.literal('settings'),
-      theme: z.enum(['system', 'light', 'dark']),
+      theme: z.enum(THEME_SETTINGS),
       pacingEnabled: z.boolean(),
       morningReminderEnabled: z.boolean(),
       morningReminderMinute: minuteOfDaySchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { StoreVersionError } from './errors';
 import { findQuarantineKey, FORMAT_VERSION_KEY } from './keys';
-import { parseStoredValue } from './parseStoredValue';
+import { parseJsonWithSchema } from '../utils/parseJsonWithSchema';
 
 const FIRST_FORMAT_VERSION = 1;
 
@@ -29,7 +29,7 @@ export function runMigrations(journal, migrations = MIGRATIONS) {
   const supportedVersion = FIRST_FORMAT_VERSION + migrations.length;
   const text = journal.getString(FORMAT_VERSION_KEY);
   const storedVersion =
-    parseStoredValue(text, z.int().positive()) ??
+    parseJsonWithSchema(text, z.int().positive()) ??
     initializeFormatVersion(journal, text);
   if (storedVersion > supportedVersion) {
     throw new StoreVersionError(storedVersion, supportedVersion);

@@ -1,5 +1,5 @@
 import { DAY_PREFIX, findQuarantineKey } from './keys';
-import { parseStoredValue } from './parseStoredValue';
+import { parseJsonWithSchema } from '../utils/parseJsonWithSchema';
 
 const MAX_CACHED_DAYS = 120;
 
@@ -25,7 +25,7 @@ export function createValueCache(journal, onUnreadableValue) {
     const cache = getCache(key);
     if (!cache.has(key)) {
       const text = journal.getString(key);
-      const value = parseStoredValue(text, schema);
+      const value = parseJsonWithSchema(text, schema);
       if (
         text !== undefined &&
         value === undefined &&

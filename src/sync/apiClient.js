@@ -5,14 +5,16 @@ import {
   registerReplySchema,
   syncReplySchema,
 } from '../../protocol/api';
-import { parseStoredValue } from '../storage/parseStoredValue';
+import { parseJsonWithSchema } from '../utils/parseJsonWithSchema';
 import { SyncError } from './syncError';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 
 function createReplyError({ status, text }) {
-  const { code, retryAfterSeconds } = parseStoredValue(text, errorReplySchema)
-    ?.error ?? { code: status === 401 ? 'unauthorized' : 'server' };
+  const { code, retryAfterSeconds } = parseJsonWithSchema(
+    text,
+    errorReplySchema,
+  )?.error ?? { code: status === 401 ? 'unauthorized' : 'server' };
   return new SyncError(code, { retryAfterSeconds });
 }
 
@@ -45,7 +47,7 @@ export function createApiClient(network) {
     });
     // A captive portal also answers 200, which must not count as an acknowledgement.
     const value =
-      reply.status === 200 && parseStoredValue(reply.text, replySchema);
+      reply.status === 200 && parseJsonWithSchema(reply.text, replySchema);
     if (!value) {
       throw createReplyError(reply);
     }

@@ -89,7 +89,7 @@ export function createSync(services) {
     scheduler.scheduleRun(CHANGE_DELAY_MS);
   }
 
-  // The account has a copy of what the store set aside. The notice can come before `start`.
+  // The account has a copy of what the store set aside. The notice can come before `startSync`.
   notices.activeNoticeId.subscribe(noticeId => {
     if (noticeId === 'unreadableData' && getAccount(store)) {
       rewindCursor(0);
@@ -97,7 +97,7 @@ export function createSync(services) {
   });
 
   /** @returns A function that stops sync and drops the reply in flight. */
-  function start() {
+  function startSync() {
     // This launch can be of a later release, which accepts the skipped records.
     const retryCursor = getAccount(store)?.retryCursor ?? null;
     if (retryCursor !== null) {
@@ -126,7 +126,7 @@ export function createSync(services) {
   return {
     isAvailable,
     activity,
-    start,
+    startSync,
     requestRun: scheduler.requestRun,
     requestCode: session.requestCode,
     signIn,

@@ -1,4 +1,4 @@
-import { isTombstone } from '../../protocol/merge';
+import { omitTombstones } from '../../protocol/merge';
 import { getRecordKey } from '../../protocol/records';
 import { findLatestDays } from '../queries/history';
 import { filterByKind } from '../rules/entries';
@@ -12,9 +12,6 @@ import { getCollectionKey, getDayKey } from '../storage/keys';
 
 // Until a phone is linked, its own records are the pending ones, and the account's are
 // acknowledged or held. A conflict between their setups follows the same rules as a restore.
-
-const omitTombstones = records =>
-  records.filter(record => !isTombstone(record));
 
 function createPhoneReader(store) {
   const readPending = key =>

@@ -98,8 +98,11 @@ export function createSession({ store, keychain, api }) {
       throw error;
     }
     if (isSameSession()) {
-      store.commit({ states: [[ACCOUNT_STATE, null]] });
-      await clearToken();
+      try {
+        store.commit({ states: [[ACCOUNT_STATE, null]] });
+      } finally {
+        await clearToken();
+      }
     }
   }
 

@@ -1,5 +1,5 @@
 /** @returns The parsed value, or undefined if `text` is missing, not JSON, or fails `schema`. */
-export function parseStoredValue(text, schema) {
+export function parseJsonWithSchema(text, schema) {
   if (text === undefined) {
     return undefined;
   }

@@ -100,3 +100,16 @@ test('a user who stopped 120 days ago can take back the count of those days', as
   await app.tapElement('count-past-days');
   await expect(app.getElement('savings-money')).toHaveText('€0.00');
 });
+
+test('Next adds a trigger that was typed but not added', async ({
+  app,
+  page,
+}) => {
+  await startSetup(app, {
+    untilStep: 13,
+    answers: { 11: () => app.fillField('field-trigger', 'Phone call') },
+  });
+  await expect(page.getByRole('radio', { name: 'Phone call' })).toContainText(
+    'One of your main triggers',
+  );
+});

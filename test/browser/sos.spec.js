@@ -51,3 +51,14 @@ test('a check-in with a missing rating stays open with an error', async ({
   await app.tapElement('checkin-save');
   await expect(app.getElement('field-error')).toHaveCount(1);
 });
+
+test('a skipped check-in does not reopen at the next launch', async ({
+  app,
+  page,
+}) => {
+  await page.clock.fastForward(180_000);
+  await app.tapElements('checkin-skip', 'tab-today');
+  await page.reload();
+  await app.tapElement('log-craving');
+  await expect(app.getElement('today-cravings')).toHaveText('2');
+});

@@ -198,3 +198,15 @@ test('a double tap on a closing button does not start SOS', async ({ app }) => {
     'Zero on 15 February',
   );
 });
+
+test('closing the day sheet with an edited count asks first', async ({
+  app,
+}) => {
+  await app.openApp({
+    history: { ...FIVE_YESTERDAY, isConfirmed: () => false },
+  });
+  await app.tapElement('edit-yesterday');
+  await app.fillField('field-day-count', '8');
+  await app.tapElements('sheet-close', 'dialog-cancel');
+  await expect(app.getElement('field-day-count')).toHaveValue('8');
+});

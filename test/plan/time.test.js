@@ -1,3 +1,4 @@
+import { listWeeksOfMonth } from '../../src/rules/days';
 import { getMinuteOfDay } from '../../src/rules/timestamps';
 import { logSticks, readDay } from '../support/readers';
 import { createTestApp } from '../support/testApp';
@@ -76,4 +77,22 @@ test.each([
   expect(createTestApp({ timeZone }).clock.getNow().timestamp.slice(-6)).toBe(
     offset,
   );
+});
+
+test.each([
+  ['2027-01', '2026-12-28', 5],
+  ['2027-02', '2027-02-01', 4],
+  ['2027-08', '2027-07-26', 6],
+])(
+  'the calendar of %s starts on %s and has %i weeks',
+  (month, firstMonday, weekCount) => {
+    const weeks = listWeeksOfMonth(month);
+    expect([weeks[0][0], weeks.length]).toEqual([firstMonday, weekCount]);
+  },
+);
+
+test('a time zone that Intl rejects does not stop logging', () => {
+  const app = createTestApp({ timeZone: 'Etc/Unknown', history: {} });
+  app.actions.logStick();
+  expect(readDay(app).stickCount).toBe(1);
 });

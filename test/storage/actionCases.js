@@ -91,7 +91,7 @@ export const HISTORY_CASES = {
     startFinishedSos(app),
     { intensity: 1, mood: 2, confidence: 3, note: 'Fine' },
   ],
-  skipCheckIn: () => [],
+  closeCheckIn: () => [],
   renameTrigger: app => [app.actions.addTrigger('Tea').value, 'Green tea'],
   removeTrigger: app => [app.actions.addTrigger('Tea').value],
   addDiaryEntry: () => [DIARY_VALUES],

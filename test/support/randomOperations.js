@@ -14,34 +14,36 @@ const TIME_ZONES = [
   'Asia/Kathmandu',
   'Pacific/Auckland',
 ];
-const integerBetween = (min, max) => fc.integer({ min, max });
+const createIntegerArbitrary = (min, max) => fc.integer({ min, max });
 
 const pricingFields = {
-  baselineDaily: integerBetween(1, 40),
-  packSize: integerBetween(1, 50),
-  packPrice: integerBetween(1, 99_999).map(cents => (cents / 100).toFixed(2)),
+  baselineDaily: createIntegerArbitrary(1, 40),
+  packSize: createIntegerArbitrary(1, 50),
+  packPrice: createIntegerArbitrary(1, 99_999).map(cents =>
+    (cents / 100).toFixed(2),
+  ),
 };
 
 /** What a user can do, as `{ parameters, apply }`. `parameters` are fast-check arbitraries. */
 const OPERATIONS = {
   logSticks: {
-    parameters: { count: integerBetween(1, 8) },
+    parameters: { count: createIntegerArbitrary(1, 8) },
     apply: (app, { count }) => logSticks(app, count),
   },
   logCraving: { apply: app => app.actions.logCraving() },
   undo: { apply: app => app.actions.undoLastLog() },
   advanceMinutes: {
-    parameters: { count: integerBetween(1, 600) },
+    parameters: { count: createIntegerArbitrary(1, 600) },
     apply: (app, { count }) => app.advanceTime(count * MINUTE_MS),
   },
   advanceDays: {
-    parameters: { count: integerBetween(1, 12) },
+    parameters: { count: createIntegerArbitrary(1, 12) },
     apply: (app, { count }) => app.advanceTime(count * DAY_MS),
   },
   completeDays: {
     parameters: {
-      count: integerBetween(1, 4),
-      ceilingOffset: integerBetween(-5, 3),
+      count: createIntegerArbitrary(1, 4),
+      ceilingOffset: createIntegerArbitrary(-5, 3),
     },
     apply(app, { count, ceilingOffset }) {
       for (let index = 0; index < count; index += 1) {
@@ -59,24 +61,24 @@ const OPERATIONS = {
   },
   confirm: {
     parameters: {
-      dayOffset: integerBetween(-40, 0),
-      stickCount: integerBetween(0, 25),
+      dayOffset: createIntegerArbitrary(-40, 0),
+      stickCount: createIntegerArbitrary(0, 25),
     },
     apply: (app, { dayOffset, stickCount }) =>
       app.actions.confirmDay(getRelativeDay(app, dayOffset), stickCount),
   },
   unconfirm: {
-    parameters: { dayOffset: integerBetween(-5, 0) },
+    parameters: { dayOffset: createIntegerArbitrary(-5, 0) },
     apply: (app, { dayOffset }) =>
       app.actions.unconfirmDay(getRelativeDay(app, dayOffset)),
   },
   skipDay: {
-    parameters: { dayOffset: integerBetween(-5, -1) },
+    parameters: { dayOffset: createIntegerArbitrary(-5, -1) },
     apply: (app, { dayOffset }) =>
       app.actions.skipDay(getRelativeDay(app, dayOffset)),
   },
   moveStick: {
-    parameters: { dayOffset: integerBetween(-20, -1) },
+    parameters: { dayOffset: createIntegerArbitrary(-20, -1) },
     apply(app, { dayOffset }) {
       const sticks = filterByKind(
         app.store.getDayRecords(getRelativeDay(app)),
@@ -101,7 +103,7 @@ const OPERATIONS = {
         'quit_now',
         'stopped',
       ),
-      planDays: integerBetween(1, 60),
+      planDays: createIntegerArbitrary(1, 60),
     },
     apply(app, { mode, planDays }) {
       const startCeiling = getStartCeilingForDays(
@@ -116,7 +118,7 @@ const OPERATIONS = {
     },
   },
   hold: {
-    parameters: { dayCount: integerBetween(1, 7) },
+    parameters: { dayCount: createIntegerArbitrary(1, 7) },
     apply: (app, { dayCount }) => app.actions.holdPlan(dayCount),
   },
   saveSkip: {
@@ -129,7 +131,7 @@ const OPERATIONS = {
   completePractice: { apply: app => app.actions.completePractice('watchWave') },
   snooze: { apply: app => app.actions.snoozeStep(readNextStep(app).id) },
   saveGoal: {
-    parameters: { target: integerBetween(1, 500) },
+    parameters: { target: createIntegerArbitrary(1, 500) },
     apply: (app, { target }) =>
       app.actions.saveGoal({
         name: 'Goal',
@@ -168,8 +170,8 @@ export const operationsArbitrary = fc.array(operationArbitrary, {
 });
 
 export const setupArbitrary = fc.record({
-  baselineDaily: integerBetween(1, 25),
-  planDays: integerBetween(7, 60),
+  baselineDaily: createIntegerArbitrary(1, 25),
+  planDays: createIntegerArbitrary(7, 60),
 });
 
 export function applyOperation(app, { name, parameters }) {

@@ -134,7 +134,7 @@ test('a record that this release cannot read is pulled again at the next launch'
   expect(readSyncStatus(phone)).toBe('partial');
 
   const relaunchedPhone = phone.relaunchApp();
-  const stopSync = relaunchedPhone.sync.start();
+  const stopSync = relaunchedPhone.sync.startSync();
   await relaunchedPhone.actions.syncRecords();
   stopSync();
   expect(relaunchedPhone.store.findRecord(stick)).toMatchObject(stick);
@@ -181,7 +181,7 @@ test('a server restored from a backup gets the records that it lost', async () =
 test.each([
   ['a sign-out', () => phone.actions.signOut()],
   ['deleting local data', () => phone.actions.deleteLocalData()],
-  ['the services stop', () => phone.sync.start()()],
+  ['the services stop', () => phone.sync.startSync()()],
 ])(
   'a reply that arrives after %s writes nothing',
   async (_event, interruptRun) => {

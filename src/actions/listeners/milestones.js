@@ -1,4 +1,3 @@
-import { getNextUpdatedAt } from '../../../protocol/merge';
 import { getAppPhase } from '../../queries/appPhase';
 import {
   getEarnedAt,
@@ -6,10 +5,7 @@ import {
   listDueMilestones,
   listSetupCountedDays,
 } from '../../queries/milestones';
-import {
-  getFirstAwardVersion,
-  isMilestoneReached,
-} from '../../rules/milestones';
+import { getAwardVersion, isMilestoneReached } from '../../rules/milestones';
 import { findStoredRecord } from '../../storage/changeSet';
 import { attemptRepeatableWrite } from '../../storage/errors';
 
@@ -20,16 +16,6 @@ function wasCountedAfter(store, countedDays, tombstone) {
       store.findRecord({ kind: 'dayRecord', id: day, day })?.updatedAt >
       tombstone.updatedAt,
   );
-}
-
-function getAwardVersion({ tombstone, isLocalChange, instant }) {
-  if (!tombstone) {
-    return getFirstAwardVersion(instant);
-  }
-  // The lowest version above the tombstone, so that an original still in transit replaces it.
-  return isLocalChange
-    ? getNextUpdatedAt(tombstone, instant)
-    : tombstone.updatedAt + 1;
 }
 
 function createAwards(store, { milestones, now, isLocalChange }) {

@@ -6,12 +6,11 @@ import { useToday } from '../../context/useClock';
 import ChartFrame from './ChartFrame';
 import ChartLabel from './ChartLabel';
 import {
-  createBarsPath,
-  createOverMarksPath,
   createStaircaseScale,
   createStepPath,
   listAxisCounts,
 } from './staircaseGeometry';
+import StickBars from './StickBars';
 
 // The room that the "Today" label needs beside the label at either end.
 const LABEL_CLEARANCE = 66;
@@ -84,41 +83,6 @@ const DayAxis = ({ scale, days, maxCount }) => {
   );
 };
 
-const Bars = ({ scale, days }) => {
-  const { colors } = useTheme();
-  const today = useToday();
-  const bars = days
-    .map((day, dayIndex) => ({ ...day, dayIndex }))
-    .filter(bar => bar.stickCount > 0);
-  const overBars = bars.filter(bar => bar.isOver);
-  const withinBars = bars.filter(bar => !bar.isOver);
-  return (
-    <>
-      <Path
-        d={createBarsPath(
-          withinBars.filter(bar => bar.day !== today),
-          scale,
-        )}
-        fill={colors.primary}
-        opacity={0.45}
-      />
-      <Path
-        d={createBarsPath(
-          withinBars.filter(bar => bar.day === today),
-          scale,
-        )}
-        fill={colors.primary}
-      />
-      <Path
-        d={createBarsPath(overBars, scale)}
-        fill={colors.warm}
-        opacity={0.55}
-      />
-      <Path d={createOverMarksPath(overBars, scale)} fill={colors.warm} />
-    </>
-  );
-};
-
 /** @param days `{ day, ceiling }` objects, with `stickCount` and `isOver` for bars, and `previousCeiling` for a dashed second line. */
 const StaircaseChart = ({
   days,
@@ -147,7 +111,7 @@ const StaircaseChart = ({
       <>
         <CountAxis scale={scale} maxCount={maxCount} dayCount={days.length} />
         <DayAxis scale={scale} days={days} maxCount={maxCount} />
-        <Bars scale={scale} days={days} />
+        <StickBars scale={scale} days={days} />
         {'previousCeiling' in days[0] && (
           <Path
             d={createStepPath(

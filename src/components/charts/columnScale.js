@@ -1,5 +1,6 @@
-/** A scale for `staircaseGeometry` paths that spans the full width. `maxCount` maps to `topY`. */
+/** A scale for `staircaseGeometry` paths whose columns span `width` from `leftX`. `maxCount` maps to `topY`. */
 export function createColumnScale({
+  leftX = 0,
   width,
   topY,
   baselineY,
@@ -9,7 +10,7 @@ export function createColumnScale({
   const columnWidth = width / columnCount;
   return {
     columnWidth,
-    getX: columnIndex => columnIndex * columnWidth,
+    getX: columnIndex => leftX + columnIndex * columnWidth,
     getY: count => baselineY - ((baselineY - topY) * count) / maxCount,
   };
 }

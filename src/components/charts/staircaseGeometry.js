@@ -1,3 +1,5 @@
+import { createColumnScale } from './columnScale';
+
 const MARGIN = { top: 16, right: 6, bottom: 24, left: 28 };
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 22;
@@ -5,16 +7,20 @@ const OVER_MARK_SIZE = 4;
 
 /** Maps day indexes and stick counts to chart coordinates. Each day owns one column. */
 export function createStaircaseScale({ width, height, dayCount, maxCount }) {
-  const columnWidth = (width - MARGIN.left - MARGIN.right) / dayCount;
-  const plotHeight = height - MARGIN.top - MARGIN.bottom;
+  const scale = createColumnScale({
+    leftX: MARGIN.left,
+    width: width - MARGIN.left - MARGIN.right,
+    topY: MARGIN.top,
+    baselineY: height - MARGIN.bottom,
+    columnCount: dayCount,
+    maxCount,
+  });
   return {
-    columnWidth,
-    getX: dayIndex => MARGIN.left + dayIndex * columnWidth,
-    getY: count => MARGIN.top + plotHeight * (1 - count / maxCount),
+    ...scale,
     getDayIndex: x =>
       Math.min(
         dayCount - 1,
-        Math.max(0, Math.floor((x - MARGIN.left) / columnWidth)),
+        Math.max(0, Math.floor((x - MARGIN.left) / scale.columnWidth)),
       ),
   };
 }

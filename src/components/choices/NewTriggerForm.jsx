@@ -1,11 +1,15 @@
+import { useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import Button from '../Button';
 import FormField from '../form/FormField';
 import { useTriggerLabelForm } from '../form/useTriggerLabelForm';
 
-/** Calls `onAdd` with the id of the new trigger, or of the existing one with the same label. */
-const NewTriggerForm = ({ onAdd }) => {
+/**
+ * Calls `onAdd` with the id of the new trigger, or of the existing one with the same label.
+ * @param submitRef Receives a function that adds any typed label and resolves to whether nothing is left in the field.
+ */
+const NewTriggerForm = ({ onAdd, submitRef }) => {
   const { t } = useTranslation();
   const { actions } = useServices();
   const form = useTriggerLabelForm();
@@ -17,6 +21,14 @@ const NewTriggerForm = ({ onAdd }) => {
       form.resetField('trigger');
       onAdd(triggerId);
     }
+  });
+
+  useImperativeHandle(submitRef, () => async () => {
+    const isEmpty = () => form.getValues('trigger').trim() === '';
+    if (!isEmpty()) {
+      await submitTrigger();
+    }
+    return isEmpty();
   });
 
   return (

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 /**
  * Asks before the user leaves a screen with unsaved changes.
@@ -17,7 +16,6 @@ export function useDiscardGuard(hasUnsavedChanges) {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
     } else {
-      Keyboard.dismiss();
       setBlockedAction(data.action);
     }
   });

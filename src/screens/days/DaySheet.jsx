@@ -1,9 +1,11 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import IconButton from '../../components/IconButton';
 import Sheet from '../../components/Sheet';
 import Stat from '../../components/Stat';
@@ -24,6 +26,8 @@ const DaySheet = ({ navigation, route }) => {
   const now = useNow();
   const { day } = route.params;
   const overview = useQuery(getDayOverview, day);
+  const [isEdited, setIsEdited] = useState(false);
+  const { dialog } = useDiscardGuard(isEdited);
   const showDay = offset => navigation.setParams({ day: addDays(day, offset) });
   return (
     <Sheet
@@ -31,6 +35,7 @@ const DaySheet = ({ navigation, route }) => {
       subtitle={t(
         `days.status.${day > now.day ? 'upcoming' : overview.status}`,
       )}
+      dialog={dialog}
       testID="day-sheet"
     >
       <View className="flex-row items-center rounded-card bg-card px-1 py-3">
@@ -74,6 +79,7 @@ const DaySheet = ({ navigation, route }) => {
         <DayCountForm
           key={`${day} ${overview.status} ${overview.stickCount}`}
           overview={overview}
+          onEditedChange={setIsEdited}
         />
       ) : (
         <UpcomingDay overview={overview} isToday={day === now.day} />

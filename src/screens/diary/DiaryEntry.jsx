@@ -2,10 +2,10 @@ import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import Button from '../../components/Button';
 import CheckInFields from '../../components/form/CheckInFields';
 import { useParsedForm } from '../../components/form/useParsedForm';
+import { useRemoveDialog } from '../../components/form/useRemoveDialog';
 import { useSaveAndClose } from '../../components/form/useSaveAndClose';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -26,7 +26,6 @@ const DiaryEntry = ({ route }) => {
   const entry = route.params?.entry ?? null;
   const now = useNow();
   const hasPlus = useHasPlus();
-  const [isRemoving, setIsRemoving] = useState(false);
   // Kept from the first render: the default time must not follow the clock.
   const [defaultValues] = useState(() =>
     createEntryFields({ entry, now, uses24HourClock: locale.uses24HourClock }),
@@ -46,27 +45,20 @@ const DiaryEntry = ({ route }) => {
       : actions.addDiaryEntry(values),
   );
 
-  const removeEntry = () => {
-    setIsRemoving(false);
-    closeIfSaved(actions.removeDiaryEntry(entry));
-  };
-
-  const removeDialog = isRemoving && {
-    title: t('diary.remove.title'),
-    body: t('diary.remove.body', { context: kind }),
-    confirmLabel: t('diary.remove.button'),
-    onConfirm: removeEntry,
-    onCancel: () => setIsRemoving(false),
-  };
+  const { removeDialog, askToRemove } = useRemoveDialog(
+    {
+      title: t('diary.remove.title'),
+      body: t('diary.remove.body', { context: kind }),
+      confirmLabel: t('diary.remove.button'),
+    },
+    () => closeIfSaved(actions.removeDiaryEntry(entry)),
+  );
 
   const removeButton = entry && (
     <IconButton
       icon={faTrashCan}
       label={t('diary.remove.button')}
-      onPress={() => {
-        Keyboard.dismiss();
-        setIsRemoving(true);
-      }}
+      onPress={askToRemove}
       testID="entry-remove"
     />
   );

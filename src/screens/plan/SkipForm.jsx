@@ -1,9 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ActionChips from '../../components/choices/ActionChips';
 import CueChips from '../../components/choices/CueChips';
+import { useParsedForm } from '../../components/form/useParsedForm';
+import { useSaveAndClose } from '../../components/form/useSaveAndClose';
 import Screen from '../../components/Screen';
 import SkipSentenceCard from '../../components/SkipSentenceCard';
 import { useServices } from '../../context/ServicesContext';
@@ -13,24 +14,32 @@ import { getProfile } from '../../queries/profile';
 import { getSkips, getSkipSuggestions } from '../../queries/skips';
 
 /** Changes `route.params.skip`, or adds a skip. */
-const SkipForm = ({ navigation, route }) => {
+const SkipForm = ({ route }) => {
   const { t } = useTranslation();
   const { actions } = useServices();
   const skip = route.params?.skip;
   const skips = useQuery(getSkips);
   const suggestions = useQuery(getSkipSuggestions, useToday());
   const { favoriteActionId } = useQuery(getProfile);
-  const [cue, setCue] = useState(skip ?? suggestions[0] ?? null);
-  const [actionId, setActionId] = useState(skip?.actionId ?? favoriteActionId);
+  const form = useParsedForm({
+    defaultValues: {
+      cue: skip ?? suggestions[0] ?? null,
+      actionId: skip?.actionId ?? favoriteActionId,
+    },
+    parsers: {},
+  });
+  const { cue, actionId } = form.watch();
+  const setField = name => value =>
+    form.setValue(name, value, { shouldDirty: true });
 
-  const closeIfSaved = result => result.ok && navigation.goBack();
+  const { dialog, submitForm, closeIfSaved } = useSaveAndClose(form, values =>
+    actions.saveSkip({ id: skip?.id, ...values }),
+  );
   const saveButton = (
     <Button
       label={t('skips.save')}
       disabled={!cue}
-      onPress={() =>
-        closeIfSaved(actions.saveSkip({ id: skip?.id, cue, actionId }))
-      }
+      onPress={submitForm}
       testID="skip-save"
     />
   );
@@ -48,6 +57,7 @@ const SkipForm = ({ navigation, route }) => {
     <Screen
       title={t(skip ? 'skips.editTitle' : 'skips.addTitle')}
       action={dropButton}
+      dialog={dialog}
       footer={saveButton}
     >
       <AppText variant="heading" role="heading">
@@ -57,12 +67,12 @@ const SkipForm = ({ navigation, route }) => {
         suggestions={skip ? [] : suggestions}
         takenCues={skips.filter(({ id }) => id !== skip?.id)}
         value={cue}
-        onChange={setCue}
+        onChange={setField('cue')}
       />
       <AppText variant="heading" role="heading" className="pt-3">
         {t('skips.actionQuestion')}
       </AppText>
-      <ActionChips value={actionId} onChange={setActionId} />
+      <ActionChips value={actionId} onChange={setField('actionId')} />
       {cue && <SkipSentenceCard skip={{ ...cue, actionId }} />}
     </Screen>
   );

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import GoalFields from '../../components/form/GoalFields';
 import { useParsedForm } from '../../components/form/useParsedForm';
+import { useRemoveDialog } from '../../components/form/useRemoveDialog';
 import { useSaveAndClose } from '../../components/form/useSaveAndClose';
 import Screen from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
@@ -18,7 +18,6 @@ const GoalForm = () => {
   const { actions, formatter } = useServices();
   const goal = useQuery(getGoalProgress)?.goal;
   const pricing = useQuery(getPricing, useToday());
-  const [isRemoving, setIsRemoving] = useState(false);
   const form = useParsedForm({
     defaultValues: goal
       ? {
@@ -44,13 +43,14 @@ const GoalForm = () => {
     form.setValue('goalTarget', '', { shouldDirty: true });
   };
 
-  const removeDialog = isRemoving && {
-    title: t('goal.removeTitle'),
-    body: t('goal.removeBody'),
-    confirmLabel: t('goal.remove'),
-    onConfirm: () => closeIfSaved(actions.removeGoal(goal.id)),
-    onCancel: () => setIsRemoving(false),
-  };
+  const { removeDialog, askToRemove } = useRemoveDialog(
+    {
+      title: t('goal.removeTitle'),
+      body: t('goal.removeBody'),
+      confirmLabel: t('goal.remove'),
+    },
+    () => closeIfSaved(actions.removeGoal(goal.id)),
+  );
 
   return (
     <Screen
@@ -81,7 +81,7 @@ const GoalForm = () => {
           variant="danger"
           size="small"
           className="mt-4"
-          onPress={() => setIsRemoving(true)}
+          onPress={askToRemove}
           testID="goal-remove"
         />
       )}

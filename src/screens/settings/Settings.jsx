@@ -9,13 +9,12 @@ import SegmentedControl from '../../components/SegmentedControl';
 import { useServices } from '../../context/ServicesContext';
 import { useQuery } from '../../context/useQuery';
 import { getSettings } from '../../queries/profile';
+import { THEME_SETTINGS } from '../../rules/defaults';
 import AccountRow from '../account/AccountRow';
 import AboutSection from './components/AboutSection';
 import CopingSection from './components/CopingSection';
 import DataSection from './components/DataSection';
 import PlanSection from './components/PlanSection';
-
-const THEMES = ['system', 'light', 'dark'];
 
 const Settings = ({ navigation }) => {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ const Settings = ({ navigation }) => {
       <Section title={t('settings.theme.title')}>
         <SegmentedControl
           label={t('settings.theme.title')}
-          options={THEMES.map(value => ({
+          options={THEME_SETTINGS.map(value => ({
             value,
             label: t(`settings.theme.${value}`),
           }))}

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import Button from '../../components/Button';
 import FormField from '../../components/form/FormField';
+import { useRemoveDialog } from '../../components/form/useRemoveDialog';
 import { useSaveAndClose } from '../../components/form/useSaveAndClose';
 import { useTriggerLabelForm } from '../../components/form/useTriggerLabelForm';
 import { useServices } from '../../context/ServicesContext';
@@ -13,7 +12,6 @@ const TriggerForm = ({ route }) => {
   const { t } = useTranslation();
   const { actions } = useServices();
   const { id, label } = route.params.trigger;
-  const [isRemoving, setIsRemoving] = useState(false);
   const form = useTriggerLabelForm({ id, label });
   const { dialog, submitForm, closeIfSaved } = useSaveAndClose(
     form,
@@ -26,21 +24,14 @@ const TriggerForm = ({ route }) => {
     },
   );
 
-  const askToRemove = () => {
-    Keyboard.dismiss();
-    setIsRemoving(true);
-  };
-
-  const removeDialog = isRemoving && {
-    title: t('settings.triggers.removeTitle', { label }),
-    body: t('settings.triggers.removeBody'),
-    confirmLabel: t('settings.triggers.remove'),
-    onConfirm() {
-      setIsRemoving(false);
-      closeIfSaved(actions.removeTrigger(id));
+  const { removeDialog, askToRemove } = useRemoveDialog(
+    {
+      title: t('settings.triggers.removeTitle', { label }),
+      body: t('settings.triggers.removeBody'),
+      confirmLabel: t('settings.triggers.remove'),
     },
-    onCancel: () => setIsRemoving(false),
-  };
+    () => closeIfSaved(actions.removeTrigger(id)),
+  );
 
   return (
     <FormScreen

@@ -15,6 +15,15 @@ export function usePressedReminder() {
         return;
       }
       pressedData.setValue(null);
+      // A pause in progress matters more than a reminder.
+      if (
+        navigation
+          .getParent()
+          .getState()
+          .routes.some(({ name }) => name === 'Sos')
+      ) {
+        return;
+      }
       if (shouldOpenToday(reminder, clock.getNow().day)) {
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
       } else {

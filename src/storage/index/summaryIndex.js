@@ -1,7 +1,7 @@
 import { getMonthOfDay } from '../../rules/days';
 import { attemptRepeatableWrite } from '../errors';
 import { extractDays, getIndexKey, STALE_INDEX_KEY } from '../keys';
-import { parseStoredValue } from '../parseStoredValue';
+import { parseJsonWithSchema } from '../../utils/parseJsonWithSchema';
 import { EARLIEST_DAY } from './affectedDays';
 import {
   digestsByDaySchema,
@@ -32,7 +32,7 @@ export function openSummaryIndex({ journal, readBasis, computeDigest }) {
     const schema = isMonthPeriod(period)
       ? digestsByDaySchema
       : summariesByPeriodSchema;
-    return parseStoredValue(journal.getString(getIndexKey(period)), schema);
+    return parseJsonWithSchema(journal.getString(getIndexKey(period)), schema);
   }
 
   const tree = createSummaryTree({
@@ -41,7 +41,7 @@ export function openSummaryIndex({ journal, readBasis, computeDigest }) {
     computeDigest,
     listStoredDays,
   });
-  let staleRange = parseStoredValue(
+  let staleRange = parseJsonWithSchema(
     journal.getString(STALE_INDEX_KEY),
     staleRangeSchema,
   ) ?? { days: listStoredDays(), fromDay: EARLIEST_DAY };

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../../protocol/limits';
 import Button from '../../../components/Button';
@@ -15,7 +15,7 @@ import DayEstimate from './DayEstimate';
 
 const PARSERS = { stickCount: parseDayStickCount };
 
-const DayCountForm = ({ overview }) => {
+const DayCountForm = ({ overview, onEditedChange }) => {
   const { t } = useTranslation();
   const { actions } = useServices();
   const isLocked = useTapLock();
@@ -37,6 +37,12 @@ const DayCountForm = ({ overview }) => {
   const confirmCount = form.handleSubmit(values =>
     actions.confirmDay(day, values.stickCount),
   );
+
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    onEditedChange(isDirty);
+    return () => onEditedChange(false);
+  }, [isDirty, onEditedChange]);
 
   return (
     <>

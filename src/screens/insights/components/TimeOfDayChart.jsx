@@ -6,7 +6,7 @@ import { createBarsPath } from '../../../components/charts/staircaseGeometry';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { TIME_BLOCKS } from '../../../rules/timeBlocks';
-import { createColumnScale } from './columnScale';
+import { createColumnScale } from '../../../components/charts/columnScale';
 
 const HEIGHT = 152;
 const BASELINE_Y = 112;

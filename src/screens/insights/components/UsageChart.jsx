@@ -1,14 +1,11 @@
 import { Path } from 'react-native-svg';
 import { getDayAccessibilityLabel } from '../../../components/calendar/dayAppearance';
 import ChartFrame from '../../../components/charts/ChartFrame';
-import {
-  createBarsPath,
-  createOverMarksPath,
-  createStepPath,
-} from '../../../components/charts/staircaseGeometry';
+import { createStepPath } from '../../../components/charts/staircaseGeometry';
+import StickBars from '../../../components/charts/StickBars';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { createColumnScale } from './columnScale';
+import { createColumnScale } from '../../../components/charts/columnScale';
 
 const HEIGHT = 124;
 
@@ -16,11 +13,6 @@ const HEIGHT = 124;
 const UsageChart = ({ days, maxCount }) => {
   const { formatter } = useServices();
   const { colors } = useTheme();
-  const bars = days
-    .map((day, dayIndex) => ({ ...day, dayIndex }))
-    .filter(bar => bar.stickCount > 0);
-  const overBars = bars.filter(bar => bar.isOver);
-  const withinBars = bars.filter(bar => !bar.isOver);
   // Only the leading days can precede setup and lack a ceiling.
   const ceilings = days
     .map(day => day.ceiling)
@@ -38,17 +30,7 @@ const UsageChart = ({ days, maxCount }) => {
     return (
       <>
         <Path d={`M0 ${scale.getY(0)}H${width}`} stroke={colors.line} />
-        <Path
-          d={createBarsPath(withinBars, scale)}
-          fill={colors.primary}
-          opacity={0.45}
-        />
-        <Path
-          d={createBarsPath(overBars, scale)}
-          fill={colors.warm}
-          opacity={0.55}
-        />
-        <Path d={createOverMarksPath(overBars, scale)} fill={colors.warm} />
+        <StickBars scale={scale} days={days} />
         {ceilings.length > 0 && (
           <Path
             d={createStepPath(ceilings, {

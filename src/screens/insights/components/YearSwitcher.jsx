@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
-import { getYearOfMonth } from '../../../rules/checkIns';
-import { addMonths, clampMonth } from '../../../rules/days';
+import { useChangeAnnouncement } from '../../../components/useAnnouncement';
+import { addMonths, clampMonth, getYearOfMonth } from '../../../rules/days';
 
 /** Moves `month` by whole years within `range`. It takes the props of `MonthSwitcher`. */
 const YearSwitcher = ({ month, range, onChange }) => {
   const { t } = useTranslation();
   const year = getYearOfMonth(month);
+  useChangeAnnouncement(year);
   const addYears = yearCount =>
     onChange(clampMonth(addMonths(month, yearCount * monthsInYear), range));
   return (
@@ -23,7 +24,7 @@ const YearSwitcher = ({ month, range, onChange }) => {
         onPress={() => addYears(-1)}
         testID="previous-year"
       />
-      <AppText variant="button" role="heading" aria-live="polite">
+      <AppText variant="button" role="heading">
         {year}
       </AppText>
       <IconButton

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import { useParsedForm } from '../../../components/form/useParsedForm';
@@ -21,6 +22,8 @@ const SetupStep = ({ stepIndex, savedFields, parsers }) => {
   const navigation = useNavigation();
   const { actions } = useServices();
   const isLocked = useTapLock();
+  // Submits a form inside the step, so that Next loses no typed text.
+  const subformRef = useRef(null);
   const stepIds = listSetupStepIds(savedFields.mode);
   const stepId = stepIds[stepIndex];
   const isLastStep = stepIndex === stepIds.length - 1;
@@ -39,9 +42,13 @@ const SetupStep = ({ stepIndex, savedFields, parsers }) => {
   const goToStep = index =>
     actions.saveSetupDraft({ stepIndex: index, fields: form.getValues() });
   const goBack = stepIndex > 0 ? () => goToStep(stepIndex - 1) : null;
-  const goForward = form.handleSubmit(() =>
-    isLastStep ? actions.finishSetup(answers) : goToStep(stepIndex + 1),
-  );
+  const goForward = form.handleSubmit(async () => {
+    if (isLastStep) {
+      actions.finishSetup(answers);
+    } else if (!subformRef.current || (await subformRef.current())) {
+      goToStep(stepIndex + 1);
+    }
+  });
   const bindField = name => ({
     value: answers[name],
     onChange: value => form.setValue(name, value),
@@ -82,7 +89,12 @@ const SetupStep = ({ stepIndex, savedFields, parsers }) => {
       {stepId !== 'welcome' && (
         <SetupTitle stepId={stepId} mode={savedFields.mode} />
       )}
-      <StepContent form={form} answers={answers} bindField={bindField} />
+      <StepContent
+        form={form}
+        answers={answers}
+        bindField={bindField}
+        subformRef={subformRef}
+      />
     </Screen>
   );
 };

@@ -8,8 +8,8 @@ import { useQuery } from '../../../context/useQuery';
 import { getTriggers } from '../../../queries/triggers';
 import { isSameCue, suggestSkipCues } from '../../../rules/skips';
 
-export const TriggersStep = ({ bindField }) => (
-  <MainTriggerFields {...bindField('mainTriggerIds')} />
+export const TriggersStep = ({ bindField, subformRef }) => (
+  <MainTriggerFields submitRef={subformRef} {...bindField('mainTriggerIds')} />
 );
 
 export const FavoriteActionStep = ({ bindField }) => (

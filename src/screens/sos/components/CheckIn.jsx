@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -29,16 +30,19 @@ const CheckIn = ({ session, onClose }) => {
   );
   useAnnouncement(t('sos.checkIn.title'));
 
-  const skipCheckIn = () => {
-    actions.skipCheckIn();
-    onClose();
-  };
+  // On unmount, because the user can still cancel leaving.
+  useEffect(
+    () => () => {
+      actions.closeCheckIn();
+    },
+    [actions],
+  );
 
   const header = (
     <SosHeader
       title={t('sos.checkIn.title')}
       exitLabel={t('sos.checkIn.skip')}
-      onExit={skipCheckIn}
+      onExit={onClose}
       exitTestID="checkin-skip"
     />
   );

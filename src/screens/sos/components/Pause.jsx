@@ -20,7 +20,7 @@ function splitSeconds(totalSeconds) {
   };
 }
 
-const ActionCard = ({ actionId, onAnother }) => {
+const ActionCard = ({ actionId, onNextAction }) => {
   const { t } = useTranslation();
   const instruction = t(`coping.actions.${actionId}.instruction`);
   useAnnouncement(instruction);
@@ -35,7 +35,7 @@ const ActionCard = ({ actionId, onAnother }) => {
         variant="secondary"
         size="small"
         className="mt-2"
-        onPress={onAnother}
+        onPress={onNextAction}
         testID="sos-another"
       />
     </Card>
@@ -81,7 +81,7 @@ const Pause = ({ session, actionIds, onEnd }) => {
       {progress.isActionDue ? (
         <ActionCard
           actionId={actionId}
-          onAnother={() => setActionIndex(actionIndex + 1)}
+          onNextAction={() => setActionIndex(actionIndex + 1)}
         />
       ) : (
         <AppText color="muted" className="px-4 pb-2 text-center">
