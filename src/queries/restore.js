@@ -1,5 +1,6 @@
 import { compareVersions, omitTombstones } from '../../protocol/merge';
 import { getCurrentPlan, getSetupDay, sortPlans } from '../rules/ceiling';
+import { mergeProfiles } from '../rules/profileMerge';
 import {
   hasSetupConflict,
   keepFileSetup,
@@ -59,7 +60,9 @@ export function getSetupConflict(store, backup, today) {
 export function getSetupResolution(store, backup, keptSide) {
   const file = createBackupReader(backup);
   if (!hasSetupConflict(store, file)) {
-    return {};
+    const profiles = [store, file].flatMap(side => side.getRecords('profile'));
+    const profile = profiles.length === 2 && mergeProfiles(...profiles);
+    return profile ? { save: [profile] } : {};
   }
   return keptSide === 'file'
     ? keepFileSetup(

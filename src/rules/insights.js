@@ -20,8 +20,8 @@ export function computeAverage(sum, count) {
 
 function summarizeWeek(digests) {
   const counts = digests
-    .map(getKnownStickCount)
-    .filter(count => count !== null);
+    .filter(digest => digest.status === 'confirmed')
+    .map(digest => digest.stickCount);
   const stickCount = counts.reduce((sum, count) => sum + count, 0);
   return {
     dayCount: counts.length,
@@ -45,7 +45,7 @@ function getWeekTrend(average, previousAverage) {
   return average < previousAverage ? 'fewer' : 'more';
 }
 
-/** Compares daily averages over the days with a known count, so missing days do not read as progress. */
+/** Compares daily averages over confirmed days, so forgetting to log does not read as progress. */
 export function compareWeeks(digests, previousDigests) {
   const current = summarizeWeek(digests);
   const previous = summarizeWeek(previousDigests);

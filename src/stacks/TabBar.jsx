@@ -1,12 +1,11 @@
 import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faPiggyBank } from '@fortawesome/free-solid-svg-icons/faPiggyBank';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import AppText from '../components/AppText';
+import FocusTapShield from '../components/FocusTapShield';
 import Icon from '../components/Icon';
 import { MIN_EDGE_INSET } from '../components/ScreenFrame';
-import TapShield from '../components/TapShield';
 import Touchable from '../components/Touchable';
 import { stepsDownIcon, sunIcon } from '../constants/icons';
 import { useTheme } from '../context/ThemeContext';
@@ -64,9 +63,6 @@ const SosButton = ({ onPress }) => {
   );
 };
 
-// The main button of a closing screen lies over the tab bar.
-const ShieldOnReturn = () => useIsFocused() && <TapShield />;
-
 /** The raised SOS button stays inside its parent's bounds, where Android delivers touches. */
 const TabBar = ({ state, navigation, insets }) => {
   const { colors } = useTheme();
@@ -97,7 +93,7 @@ const TabBar = ({ state, navigation, insets }) => {
           {tabButtons.slice(TAB_COUNT_BEFORE_SOS)}
         </View>
       </View>
-      <ShieldOnReturn />
+      <FocusTapShield />
     </View>
   );
 };

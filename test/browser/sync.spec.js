@@ -38,7 +38,7 @@ async function readVisibleFigures(app) {
     [[], ['today-ceiling', 'today-count']],
     [['tab-plan'], ['plan-quit-date']],
     [['tab-savings'], ['savings-money', 'savings-avoided', 'savings-days']],
-    [['tab-progress', 'open-diary'], ['diary-list']],
+    [['tab-progress', 'open-diary'], []],
   ]) {
     await app.tapElements(...taps);
     for (const testId of testIds) {
@@ -46,7 +46,13 @@ async function readVisibleFigures(app) {
       figures[testId] = await app.getElement(testId).textContent();
     }
   }
-  return figures;
+  // The list is virtualized, so the number of rendered rows varies.
+  const diaryRows = app.getElement('diary-stickLog');
+  await expect(diaryRows.nth(9)).toBeVisible();
+  return {
+    ...figures,
+    diaryRows: (await diaryRows.allTextContents()).slice(0, 10),
+  };
 }
 
 test('acceptance 9: the bytes sent and the database hold neither the reason nor the goal', async ({

@@ -1,4 +1,5 @@
 import { getAppPhase } from '../../src/queries/appPhase';
+import { getProfile } from '../../src/queries/profile';
 import { MAX_BACKUP_BYTES } from '../../src/rules/backup';
 import {
   createEmptyApp,
@@ -278,4 +279,18 @@ test('a restore interrupted at any write stays in setup, and a second run comple
     expect(readAllRecords(app)).toEqual(readAllRecords(sourceApp));
     expect(readSavedAmount(app)).toBe('150.00');
   }
+});
+
+test('a newer profile takes the answers it lacks from the backup', async () => {
+  sourceApp.actions.updateProfile({ reason: 'For the stairs' });
+  const app = createTestApp({
+    time: '2027-01-14T12:00:00+01:00',
+    history: TWENTY_CONFIRMED_DAYS,
+  });
+  app.actions.updateProfile({ checkedReadyItemIds: ['clearSticks'] });
+  await restoreText(app, await exportText(sourceApp));
+  expect(getProfile(app.store)).toMatchObject({
+    reason: 'For the stairs',
+    checkedReadyItemIds: ['clearSticks'],
+  });
 });

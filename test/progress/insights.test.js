@@ -67,6 +67,14 @@ describe('the weekly insight', () => {
     });
   });
 
+  test('leaves out a logged day that is not confirmed', () => {
+    const { store } = createTestApp({
+      time: `${TODAY}T21:00:00+01:00`,
+      history: { elapsedDays: 1, isConfirmed: () => false },
+    });
+    expect(getWeeklyInsight(store, TODAY).trend).toBe('noData');
+  });
+
   test('includes today only once it is confirmed', () => {
     const { store, actions } = createAppWithCounts([9]);
     actions.logStick();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
+import FocusTapShield from '../../components/FocusTapShield';
 import Screen from '../../components/Screen';
 import { useQuery } from '../../context/useQuery';
 import { countPracticeCompletions } from '../../queries/practices';
@@ -29,6 +30,7 @@ const Practices = () => {
         title={t('practices.paidGroup')}
         practices={PRACTICES.filter(practice => practice.isPaid)}
       />
+      <FocusTapShield />
     </Screen>
   );
 };

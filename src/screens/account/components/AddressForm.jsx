@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import FormField from '../../../components/form/FormField';
@@ -73,6 +74,20 @@ const AddressForm = () => {
         enterKeyHint="send"
         onSubmitEditing={isSubmitting ? undefined : submitForm}
         testID="field-address"
+      />
+      {account?.hasExchangedRecords && (
+        <AppText color="muted" testID="recreate-note">
+          {t('account.address.recreateNote')}
+        </AppText>
+      )}
+      <Button
+        label={t('account.address.haveCode')}
+        variant="link"
+        size="small"
+        onPress={form.handleSubmit(({ address }) =>
+          navigation.navigate('CodeForm', { address }),
+        )}
+        testID="have-code"
       />
       <SyncScope />
     </Screen>

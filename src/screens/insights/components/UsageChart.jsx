@@ -8,6 +8,8 @@ import { useTheme } from '../../../context/ThemeContext';
 import { createColumnScale } from '../../../components/charts/columnScale';
 
 const HEIGHT = 124;
+// Keeps one stick in a stick-free week from filling the chart.
+const MIN_SCALE_COUNT = 10;
 
 /** Bars under the ceiling line. Its columns line up with a row of seven equal cells. */
 const UsageChart = ({ days, maxCount }) => {
@@ -25,7 +27,7 @@ const UsageChart = ({ days, maxCount }) => {
       topY: 12,
       baselineY: HEIGHT - 2,
       columnCount: days.length,
-      maxCount,
+      maxCount: Math.max(MIN_SCALE_COUNT, maxCount),
     });
     return (
       <>
