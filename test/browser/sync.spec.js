@@ -8,6 +8,8 @@ import {
   OPEN_SIGN_IN_TAPS,
   signIn,
   signInAndSync,
+  submitCode,
+  requestCode,
   submitAddress,
 } from './support/accountFlow';
 import { createAppDriver } from './support/appDriver';
@@ -195,4 +197,19 @@ test('the dev controls show the mailed code', async ({ app }) => {
   await expect(app.getElement('dev-inbox')).toContainText(
     `${await findCode(address)} for ${address}`,
   );
+});
+
+test('a code still signs in after a relaunch', async ({ app, page }) => {
+  const address = 'relaunch@example.com';
+  await app.openApp();
+  await app.tapElements(...OPEN_SIGN_IN_TAPS);
+  const code = await requestCode(app, address);
+  await page.reload();
+  await app.tapElements(
+    ...OPEN_SIGN_IN_TAPS.filter(testId => testId !== 'age-yes'),
+  );
+  await app.fillField('field-address', address);
+  await app.tapElement('have-code');
+  await submitCode(app, code);
+  await expect(page.getByText('This account has no plan yet')).toBeVisible();
 });

@@ -28,7 +28,7 @@ const CountRing = ({
   return (
     <View
       accessible
-      className="items-center justify-center"
+
       style={{ width: SIZE, height: SIZE }}
     >
       <View aria-hidden className="absolute inset-0">
@@ -45,21 +45,24 @@ const CountRing = ({
           )}
         </Svg>
       </View>
-      <AppText
-        variant={isCompact ? 'title' : 'figure'}
-        weight="black"
-        className={isCompact ? 'mb-0' : '-mb-1'}
-        testID={testID}
-      >
-        {count}
-      </AppText>
-      <AppText
-        variant="gridLabel"
-        color="muted"
-        className="w-[70px] text-center"
-      >
-        {label}
-      </AppText>
+      <View className="absolute inset-0 items-center justify-center">
+        {' '}
+        <AppText
+          variant={isCompact ? 'title' : 'figure'}
+          weight="black"
+          className={isCompact ? 'mb-0' : '-mb-1'}
+          testID={testID}
+        >
+          {count}
+        </AppText>
+        <AppText
+          variant="gridLabel"
+          color="muted"
+          className="w-[70px] text-center"
+        >
+          {label}
+        </AppText>
+      </View>{' '}
     </View>
   );
 };
