@@ -91,6 +91,8 @@ export const SYNCED_KINDS = {
     fields: {
       status: z.enum(['confirmed', 'skipped']),
       confirmedAt: timestampSchema.nullable(),
+      // The count that the user saw. The day's count itself is always derived.
+      confirmedStickCount: countSchema.optional(),
       countedAtSetup: z.boolean(),
     },
     invariant: {

@@ -15,7 +15,16 @@ function createAnswerChanges(store, { day, status, stickCount }, now) {
     return { save: [createSkippedDayRecord(day)], remove: [] };
   }
   const { save, remove } = createCountCorrection(store, day, stickCount);
-  return { save: [...save, createConfirmedDayRecord(day, now)], remove };
+  return {
+    save: [
+      ...save,
+      {
+        ...createConfirmedDayRecord(day, now),
+        confirmedStickCount: stickCount,
+      },
+    ],
+    remove,
+  };
 }
 
 /**

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { filterByKind } from './entries';
 import { getInstant } from './timestamps';
 
 /** The counts of one day. They depend on neither the plan nor the price. */
@@ -29,6 +31,26 @@ function addStick(digest, stick) {
   }
 }
 
+/**
+ * Sticks added by a correction can be the same ones that another phone had logged offline.
+ * Only the user knows, so such a day needs confirming again.
+ */
+function isConfirmationOutdated({ confirmedAt, confirmedStickCount }, records) {
+  const sticks = filterByKind(records, 'stickLog');
+  if (
+    confirmedStickCount === undefined ||
+    sticks.every(stick => stick.at !== null)
+  ) {
+    return false;
+  }
+  // The margin allows for small clock differences between phones.
+  const cutoffInstant = getInstant(confirmedAt) - millisecondsInMinute;
+  return (
+    sticks.filter(stick => stick.at === null || stick.updatedAt < cutoffInstant)
+      .length > confirmedStickCount
+  );
+}
+
 /** @param records The live records of one day. */
 export function createDayDigest(records, hasPendingRecords = false) {
   const digest = { ...EMPTY_DAY_DIGEST, hasPendingRecords };
@@ -53,7 +75,9 @@ export function createDayDigest(records, hasPendingRecords = false) {
         digest.confidenceSum += record.confidence;
         break;
       case 'dayRecord':
-        digest.status = record.status;
+        digest.status = isConfirmationOutdated(record, records)
+          ? 'open'
+          : record.status;
         digest.countedAtSetup = record.countedAtSetup;
         break;
     }

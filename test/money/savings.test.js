@@ -157,6 +157,13 @@ describe('confirming', () => {
     ).toEqual(['2027-01-13.001', '2027-01-13.002']);
   });
 
+  test('a later stick leaves a corrected day confirmed', () => {
+    const app = confirmTodayAt('20:05');
+    app.actions.confirmDay('2027-01-13', 7);
+    app.actions.logStick();
+    expect(readDay(app)).toMatchObject({ status: 'confirmed', stickCount: 8 });
+  });
+
   test('a lower count removes the added sticks before the logged ones', () => {
     const app = confirmTodayAt('20:05');
     app.actions.confirmDay('2027-01-13', 7);

@@ -160,3 +160,29 @@ test('a history of several pages arrives whole', async () => {
   expect(readSavedAmount(second)).toBe(readSavedAmount(first));
   expect(readQueue(first)).toEqual([]);
 });
+
+describe('3 sticks logged offline on one phone and confirmed as "about 3" on the other', () => {
+  beforeEach(async () => {
+    logSticks(first, 3);
+    [first, second].forEach(phone => phone.advanceTime(DAY_MS));
+    second.actions.confirmDay(getRelativeDay(second, -1), 3);
+    await syncInTurn(first, second, first);
+  });
+
+  test('leave the day unconfirmed on both', () => {
+    expect([first, second].map(phone => readDay(phone, -1).status)).toEqual([
+      'open',
+      'open',
+    ]);
+  });
+
+  test('become the 3 logged sticks once the count is corrected', async () => {
+    first.actions.confirmDay(getRelativeDay(first, -1), 3);
+    await syncInTurn(first, second);
+    expect(readDay(second, -1)).toMatchObject({
+      status: 'confirmed',
+      stickCount: 3,
+      untimedStickCount: 0,
+    });
+  });
+});

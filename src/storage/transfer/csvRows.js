@@ -60,8 +60,8 @@ function getPricingCells(pricing) {
   };
 }
 
-function getDayCells({ day, status }, store) {
-  const { stickCount } = store.getDayDigest(day);
+function getDayCells({ day }, store) {
+  const { status, stickCount } = store.getDayDigest(day);
   const pricing =
     status === 'confirmed' &&
     findPricingForDay(store.getRecords('pricing'), day);
