@@ -1,3 +1,4 @@
+import { listSetupCountedDays } from '../queries/milestones';
 import { listPastDayRemovals } from '../queries/pastDays';
 import {
   canConfirmDay,
@@ -7,7 +8,6 @@ import {
   getDayRecordReference,
 } from '../rules/confirmation';
 import { createCountAnswer, SKIPPED_ANSWER } from '../rules/dayReview';
-import { addDays } from '../rules/days';
 import { createPastDayRecords } from '../rules/pastDays';
 
 function createAnswerChanges(store, { day, status, stickCount }, now) {
@@ -74,8 +74,8 @@ export function countPastDays({ store, clock }) {
 }
 
 /** Also takes back the milestones that the count gave. Days that the user has since confirmed one by one stay confirmed. */
-export function uncountPastDays({ store, clock }) {
+export function uncountPastDays({ store }) {
   store.commit({
-    remove: listPastDayRemovals(store, addDays(clock.getNow().day, 1)),
+    remove: listPastDayRemovals(store, listSetupCountedDays(store)),
   });
 }

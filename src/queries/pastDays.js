@@ -12,11 +12,8 @@ export function getPastDayCounting(store) {
   };
 }
 
-/** The counted days before `beforeDay`, and the milestones that depend on them. */
-export function listPastDayRemovals(store, beforeDay) {
-  const countedDays = listSetupCountedDays(store).filter(
-    ({ day }) => day < beforeDay,
-  );
+/** The day records of `countedDays`, and the milestones that depend on them. */
+export function listPastDayRemovals(store, countedDays) {
   return [
     ...countedDays.map(({ day }) => getDayRecordReference(day)),
     ...listRevocableAwards(store, countedDays),
@@ -34,6 +31,9 @@ export function getPastDayCorrection(store, nextPlans, now) {
   }
   return {
     save: createPastDayRecords(nextPlans, store.getDayDigest, now),
-    remove: listPastDayRemovals(store, stopDate),
+    remove: listPastDayRemovals(
+      store,
+      listSetupCountedDays(store).filter(({ day }) => day < stopDate),
+    ),
   };
 }

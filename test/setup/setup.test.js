@@ -123,6 +123,12 @@ describe('stopped 120 days ago, with the days counted', () => {
     expect(readSavedAmount(app)).toBe('1200.00');
   });
 
+  test('undoing the count gives 0 after the clock is set back', () => {
+    app.setTime('2027-01-03T12:00:00+01:00');
+    app.actions.uncountPastDays();
+    expect(readSavedAmount(app)).toBe('0.00');
+  });
+
   test('undoing the count gives 0', () => {
     app.actions.uncountPastDays();
     expect(readSavedAmount(app)).toBe('0.00');
