@@ -47,12 +47,16 @@ export function omitTombstones(records = []) {
   return records.filter(record => !isTombstone(record));
 }
 
+export function getOriginDay(record) {
+  return record.originDay ?? record.day;
+}
+
 /** Keeps the identity of `record` and the day that locates it, and no content. */
 export function createTombstone(record, updatedAt) {
   return {
     kind: record.kind,
     id: record.id,
-    ...(record.day && { day: record.originDay ?? record.day }),
+    ...(record.day && { day: getOriginDay(record) }),
     updatedAt,
     deletedAt: updatedAt,
   };

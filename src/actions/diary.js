@@ -1,3 +1,4 @@
+import { getOriginDay } from '../../protocol/merge';
 import { getRecentRecords } from '../queries/days';
 import { applyEntryValues, createEntry } from '../rules/diaryForm';
 
@@ -14,7 +15,7 @@ export function updateDiaryEntry({ store }, entry, values) {
 
 /** The SOS session of a deleted check-in stays, without its link. */
 export function removeDiaryEntry({ store }, entry) {
-  const unlinkedSessions = getRecentRecords(store, entry.originDay ?? entry.day)
+  const unlinkedSessions = getRecentRecords(store, getOriginDay(entry))
     .filter(record => record.checkInId === entry.id)
     .map(session => ({ ...session, checkInId: null }));
   store.commit({ remove: [entry], save: unlinkedSessions });

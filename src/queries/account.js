@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../../protocol/fields';
-import { isTombstone } from '../../protocol/merge';
+import { omitTombstones } from '../../protocol/merge';
 import { findSyncedRecordError } from '../../protocol/records';
 import { getCurrentPlan, getSetupDay, sortPlans } from '../rules/ceiling';
 import { filterByKind } from '../rules/entries';
@@ -36,7 +36,7 @@ export function getAccount(store) {
 export function listPlanChoices(store, today) {
   const heldPlans = filterByKind(getAccount(store)?.heldRecords ?? [], 'plan');
   return Object.entries({
-    account: sortPlans(heldPlans.filter(plan => !isTombstone(plan))),
+    account: sortPlans(omitTombstones(heldPlans)),
     phone: store.getRecords('plan'),
   })
     .filter(([, plans]) => plans.length > 0)

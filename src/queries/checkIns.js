@@ -3,7 +3,7 @@ import { computeRatingAverages, summarizeCheckIns } from '../rules/checkIns';
 import { EMPTY_DAY_DIGEST } from '../rules/dayDigest';
 import {
   addMonths,
-  getYearOfMonth,
+  getYear,
   getEarlierDay,
   getMonthOfDay,
   listDaysOfMonth,
@@ -25,7 +25,7 @@ export function getMonthRatings(store, month) {
 
 /** @returns The average ratings of each month in the year of `selectedMonth`. */
 export function getYearRatings(store, selectedMonth) {
-  const year = getYearOfMonth(selectedMonth);
+  const year = getYear(selectedMonth);
   const summaries = store.getSummariesByMonth(year);
   return Array.from({ length: monthsInYear }, (_, index) => {
     const month = addMonths(`${year}-01`, index);

@@ -5,6 +5,7 @@ import {
   countDaysBetween,
   getLastDayOfMonth,
   getMonthOfDay,
+  getYear,
   listDaysOfMonth,
 } from '../rules/days';
 import { getDayOverview } from './days';
@@ -30,7 +31,7 @@ export function countOpenDays(store, today) {
 }
 
 function isMonthAnswered(store, month) {
-  const summary = store.getSummariesByMonth(month.slice(0, 4))[month];
+  const summary = store.getSummariesByMonth(getYear(month))[month];
   return (
     summary?.answeredPlanDayCount === Number(getLastDayOfMonth(month).slice(-2))
   );

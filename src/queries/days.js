@@ -1,5 +1,6 @@
 import { getCeiling, isDayOver } from '../rules/ceiling';
 import { addDays, listDays } from '../rules/days';
+import { summarizeDay } from '../rules/summary';
 
 /** The digest of `day` with its `ceiling` (null before setup) and `isOver`. Reads no entries. */
 export function getDayOverview(store, day) {
@@ -22,4 +23,11 @@ export function getRecentRecords(store, today) {
   return store
     .getDayRecords(addDays(today, -1))
     .concat(store.getDayRecords(today));
+}
+
+export function getDaySummary(store, day) {
+  return summarizeDay(day, store.getDayDigest(day), {
+    plans: store.getRecords('plan'),
+    pricings: store.getRecords('pricing'),
+  });
 }

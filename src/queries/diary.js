@@ -6,6 +6,7 @@ import {
   isDiaryDayLocked,
   selectDiaryEntries,
 } from '../rules/diary';
+import { memoizeByReference } from '../rules/memoizeByReference';
 import { findLatestDays } from './history';
 import { getSavings } from './savings';
 
@@ -33,15 +34,11 @@ export function getDiaryPage(store, today, hasPlus, dayLimit, lastDay = null) {
 }
 
 // The rows of a day share one sort.
-const entriesByRecords = new WeakMap();
+const selectMemoizedEntries = memoizeByReference(selectDiaryEntries);
 
 /** @returns null if the day has no entry at `index`. */
 export function getDiaryEntry(store, day, index) {
-  const records = store.getDayRecords(day);
-  if (!entriesByRecords.has(records)) {
-    entriesByRecords.set(records, selectDiaryEntries(records));
-  }
-  return entriesByRecords.get(records)[index] ?? null;
+  return selectMemoizedEntries(store.getDayRecords(day))[index] ?? null;
 }
 
 /** The earliest day that the diary's date pickers offer. */

@@ -8,7 +8,7 @@ import {
   MILESTONES,
 } from '../rules/milestones';
 import { computeSavingsTotals, subtractDaySavings } from '../rules/savings';
-import { summarizeDay } from '../rules/summary';
+import { getDaySummary } from './days';
 import { getDay } from '../rules/timestamps';
 import { findLatestDays } from './history';
 import { getDaySavings, getGoalProgress } from './savings';
@@ -75,14 +75,10 @@ function findDayOfCount(store, { counter, targetCount }) {
     }
   }
 
-  const basis = {
-    plans: store.getRecords('plan'),
-    pricings: store.getRecords('pricing'),
-  };
   const year = findPeriod(store.getSummariesByYear());
   const month = findPeriod(store.getSummariesByMonth(year));
   return findPeriod(store.getDigestsByDay(month), day =>
-    summarizeDay(day, store.getDayDigest(day), basis),
+    getDaySummary(store, day),
   );
 }
 

@@ -1,5 +1,6 @@
 import { compareVersions, omitTombstones } from '../../protocol/merge';
 import { getCurrentPlan, getSetupDay, sortPlans } from '../rules/ceiling';
+import { getDayRecordReference } from '../rules/confirmation';
 import { mergeProfiles } from '../rules/profileMerge';
 import {
   hasSetupConflict,
@@ -32,7 +33,7 @@ function hasOwnConfirmedDay(store, backup) {
     limit: 1,
   });
   return matches.some(({ day }) => {
-    const dayRecord = store.findRecord({ kind: 'dayRecord', id: day, day });
+    const dayRecord = store.findRecord(getDayRecordReference(day));
     // An interrupted restore has already stored days of the backup.
     return (
       dayRecord !== null &&

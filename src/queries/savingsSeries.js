@@ -1,7 +1,7 @@
 import { getLastDayOfMonth, toEpochDay } from '../rules/days';
 import { Money } from '../rules/money';
 import { computeSavingsTotals } from '../rules/savings';
-import { summarizeDay } from '../rules/summary';
+import { getDaySummary } from './days';
 
 // The series opens at most this many years or months, so its cost does not grow with the history.
 const MAX_EXPANDED_PERIODS = 3;
@@ -18,13 +18,10 @@ function listConfirmedPeriods(summariesByPeriod, getLastDay) {
 }
 
 function listConfirmedDays(store, month) {
-  const basis = {
-    plans: store.getRecords('plan'),
-    pricings: store.getRecords('pricing'),
-  };
-  const entries = Object.entries(store.getDigestsByDay(month)).map(
-    ([day, digest]) => [day, summarizeDay(day, digest, basis)],
-  );
+  const entries = Object.keys(store.getDigestsByDay(month)).map(day => [
+    day,
+    getDaySummary(store, day),
+  ]);
   return listConfirmedPeriods(Object.fromEntries(entries), day => day);
 }
 

@@ -1,4 +1,5 @@
 import { addDays, listDays } from '../rules/days';
+import { memoizeByReference } from '../rules/memoizeByReference';
 import {
   countStickCues,
   sortSkips,
@@ -13,14 +14,7 @@ export function getSkips(store) {
 }
 
 // The store keeps the array of an unchanged day, so a log recounts today alone.
-const cueCountsByDayRecords = new WeakMap();
-
-function getCueCounts(dayRecords) {
-  if (!cueCountsByDayRecords.has(dayRecords)) {
-    cueCountsByDayRecords.set(dayRecords, countStickCues(dayRecords));
-  }
-  return cueCountsByDayRecords.get(dayRecords);
-}
+const getCueCounts = memoizeByReference(countStickCues);
 
 export function getSkipSuggestions(store, today) {
   const days = listDays(addDays(today, 1 - SUGGESTION_WINDOW_DAYS), today);

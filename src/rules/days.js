@@ -75,6 +75,6 @@ export function listWeeksOfMonth(month) {
   return weeks;
 }
 
-export function getYearOfMonth(month) {
-  return month.slice(0, 4);
+export function getYear(dayOrMonth) {
+  return dayOrMonth.slice(0, 4);
 }

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import i18n from '../localization/i18n';
 import { getFractionDigits, listWrittenSigns } from '../rules/currencies';
-import { countDaysBetween } from '../rules/days';
+import { countDaysBetween, getYear } from '../rules/days';
 import { parseAmount } from '../rules/input/parseAmount';
 import { Money, roundAmount } from '../rules/money';
 
@@ -118,7 +118,7 @@ export function createFormatter(locale) {
   function formatDayFrom(day, today, formatName = 'dayMonth') {
     return formatDay(
       day,
-      day.slice(0, 4) === today.slice(0, 4) ? formatName : `${formatName}Year`,
+      getYear(day) === getYear(today) ? formatName : `${formatName}Year`,
     );
   }
 

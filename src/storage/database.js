@@ -1,6 +1,7 @@
 import { isTombstone } from '../../protocol/merge';
 import { sortPlans } from '../rules/ceiling';
 import { createDayDigest } from '../rules/dayDigest';
+import { memoizeByReference } from '../rules/memoizeByReference';
 import { sortPricings } from '../rules/pricing';
 import { bucketSchema, EMPTY_BUCKET, listLiveRecords } from './bucket';
 import { createChangeSet, findStoredRecord } from './changeSet';
@@ -23,20 +24,15 @@ const PRICINGS_KEY = getCollectionKey('pricing');
 const SORTERS_BY_KEY = { [PLANS_KEY]: sortPlans, [PRICINGS_KEY]: sortPricings };
 
 // Observers compare by reference, so an unchanged bucket must yield the same array.
-const liveRecordsByBucket = new WeakMap();
-
-function getLiveRecords(key, bucket) {
-  if (!liveRecordsByBucket.has(bucket)) {
-    const records = listLiveRecords(bucket);
-    liveRecordsByBucket.set(bucket, SORTERS_BY_KEY[key]?.(records) ?? records);
-  }
-  return liveRecordsByBucket.get(bucket);
-}
+const getLiveRecords = memoizeByReference((bucket, key) => {
+  const records = listLiveRecords(bucket);
+  return SORTERS_BY_KEY[key]?.(records) ?? records;
+});
 
 function readBasis(readBucket) {
   return {
-    plans: getLiveRecords(PLANS_KEY, readBucket(PLANS_KEY)),
-    pricings: getLiveRecords(PRICINGS_KEY, readBucket(PRICINGS_KEY)),
+    plans: getLiveRecords(readBucket(PLANS_KEY), PLANS_KEY),
+    pricings: getLiveRecords(readBucket(PRICINGS_KEY), PRICINGS_KEY),
   };
 }
 
@@ -72,7 +68,7 @@ export function openDatabase(keyValueStore, onUnreadableValue) {
   runMigrations(journal);
   const cache = createValueCache(journal, onUnreadableValue);
   const readBucket = key => cache.readValue(key, bucketSchema, EMPTY_BUCKET);
-  const readLiveRecords = key => getLiveRecords(key, readBucket(key));
+  const readLiveRecords = key => getLiveRecords(readBucket(key), key);
 
   function computeDigest(day) {
     const key = getDayKey(day);

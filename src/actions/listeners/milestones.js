@@ -5,6 +5,7 @@ import {
   listDueMilestones,
   listSetupCountedDays,
 } from '../../queries/milestones';
+import { getDayRecordReference } from '../../rules/confirmation';
 import { getAwardVersion, isMilestoneReached } from '../../rules/milestones';
 import { findStoredRecord } from '../../storage/changeSet';
 import { attemptRepeatableWrite } from '../../storage/errors';
@@ -13,7 +14,7 @@ import { attemptRepeatableWrite } from '../../storage/errors';
 function wasCountedAfter(store, countedDays, tombstone) {
   return countedDays.some(
     ({ day }) =>
-      store.findRecord({ kind: 'dayRecord', id: day, day })?.updatedAt >
+      store.findRecord(getDayRecordReference(day))?.updatedAt >
       tombstone.updatedAt,
   );
 }

@@ -1,5 +1,5 @@
 import { EMPTY_DAY_DIGEST } from '../../rules/dayDigest';
-import { getMonthOfDay } from '../../rules/days';
+import { getMonthOfDay, getYear } from '../../rules/days';
 import { combineSummaries, summarizeDay } from '../../rules/summary';
 
 // A period is a prefix of a day: '' (root), 'YYYY' or 'YYYY-MM'. A month node maps days to
@@ -12,11 +12,11 @@ export function isMonthPeriod(period) {
 }
 
 function getParentPeriod(period) {
-  return isMonthPeriod(period) ? period.slice(0, 4) : ROOT_PERIOD;
+  return isMonthPeriod(period) ? getYear(period) : ROOT_PERIOD;
 }
 
 function getChildPeriod(period, day) {
-  return period === ROOT_PERIOD ? day.slice(0, 4) : getMonthOfDay(day);
+  return period === ROOT_PERIOD ? getYear(day) : getMonthOfDay(day);
 }
 
 /**
@@ -120,7 +120,7 @@ export function createSummaryTree({
 
   function listMonthsFrom(day) {
     return Object.keys(getNode(ROOT_PERIOD))
-      .filter(year => year >= day.slice(0, 4))
+      .filter(year => year >= getYear(day))
       .flatMap(year => Object.keys(getNode(year)))
       .filter(month => month >= getMonthOfDay(day));
   }

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { isTombstone } from '../../../protocol/merge';
+import { omitTombstones } from '../../../protocol/merge';
 import { compareStrings } from '../../rules/ordering';
 import { listTriggers } from '../../rules/triggers';
 import { CSV_COLUMNS, listCsvRows } from './csvRows';
@@ -20,8 +20,7 @@ export function* generateCsv(store) {
   // Excel reads UTF-8 only after a byte-order mark.
   yield Papa.BYTE_ORDER_MARK + Papa.unparse([CSV_COLUMNS]);
   for (const records of readRecordBatches(store)) {
-    const rows = records
-      .filter(record => !isTombstone(record))
+    const rows = omitTombstones(records)
       .sort(compareRecords)
       .flatMap(record => listCsvRows(record, store, triggers));
     if (rows.length > 0) {

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../../protocol/fields';
-import { isTombstone, shouldReplace } from '../../../protocol/merge';
+import {
+  getOriginDay,
+  isTombstone,
+  shouldReplace,
+} from '../../../protocol/merge';
 import { getRecordKey } from '../../../protocol/records';
 import {
   BACKUP_FORMAT,
@@ -61,10 +65,6 @@ function parseEnvelope(text) {
     throw new BackupError('empty');
   }
   return envelope;
-}
-
-function getOriginDay(record) {
-  return record.originDay ?? record.day;
 }
 
 /** @returns The winning version of each record. */

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { useChangeAnnouncement } from '../../../components/useAnnouncement';
-import { addMonths, clampMonth, getYearOfMonth } from '../../../rules/days';
+import { addMonths, clampMonth, getYear } from '../../../rules/days';
 
 /** Moves `month` by whole years within `range`. It takes the props of `MonthSwitcher`. */
 const YearSwitcher = ({ month, range, onChange }) => {
   const { t } = useTranslation();
-  const year = getYearOfMonth(month);
+  const year = getYear(month);
   useChangeAnnouncement(year);
   const addYears = yearCount =>
     onChange(clampMonth(addMonths(month, yearCount * monthsInYear), range));
@@ -20,7 +20,7 @@ const YearSwitcher = ({ month, range, onChange }) => {
       <IconButton
         icon={faChevronLeft}
         label={t('common.previousYear')}
-        disabled={year === getYearOfMonth(range.min)}
+        disabled={year === getYear(range.min)}
         onPress={() => addYears(-1)}
         testID="previous-year"
       />
@@ -30,7 +30,7 @@ const YearSwitcher = ({ month, range, onChange }) => {
       <IconButton
         icon={faChevronRight}
         label={t('common.nextYear')}
-        disabled={year === getYearOfMonth(range.max)}
+        disabled={year === getYear(range.max)}
         onPress={() => addYears(1)}
       />
     </View>
